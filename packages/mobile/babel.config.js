@@ -1,0 +1,11 @@
+// Babel setup for Metro and Jest.
+
+module.exports = {
+  presets: ['module:@react-native/babel-preset'],
+  plugins: [
+    // zod uses `export * as name`, which the preset does not transform.
+    '@babel/plugin-transform-export-namespace-from',
+    // Must stay last.
+    'react-native-worklets/plugin',
+  ],
+};
