@@ -1,0 +1,48 @@
+// Request and response schemas of the stop and walking routes.
+import { z } from 'zod';
+
+export const virtualStopSchema = z
+  .object({
+    id: z.string(),
+    name: z.string(),
+    lat: z.number(),
+    lng: z.number(),
+  })
+  .meta({ id: 'VirtualStop' });
+
+export type VirtualStop = z.infer<typeof virtualStopSchema>;
+
+export const walkingStepSchema = z
+  .object({
+    maneuver: z.enum([
+      'depart',
+      'straight',
+      'slight_left',
+      'left',
+      'sharp_left',
+      'slight_right',
+      'right',
+      'sharp_right',
+      'u_turn',
+      'stairs',
+      'arrive',
+    ]),
+    streetName: z.string().nullable(),
+    distanceM: z.int().describe('Length from this step to the next'),
+    lat: z.number(),
+    lng: z.number(),
+  })
+  .meta({ id: 'WalkingStep' });
+
+export type WalkingStep = z.infer<typeof walkingStepSchema>;
+
+export const walkingRouteSchema = z
+  .object({
+    polyline: z.string().describe('Encoded polyline, precision 5'),
+    distanceM: z.int(),
+    minutes: z.int(),
+    steps: z.array(walkingStepSchema),
+  })
+  .meta({ id: 'WalkingRoute' });
+
+export type WalkingRoute = z.infer<typeof walkingRouteSchema>;
