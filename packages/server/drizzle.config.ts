@@ -1,0 +1,9 @@
+// Tells drizzle-kit where the tables are and where it writes migrations.
+import { defineConfig } from 'drizzle-kit';
+
+export default defineConfig({
+  dialect: 'postgresql',
+  schema: './src/database/schema/*.ts',
+  out: './migrations',
+  casing: 'snake_case',
+});

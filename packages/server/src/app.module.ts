@@ -1,0 +1,20 @@
+// The root module: lists every feature, in the order of the import rules.
+import { type DynamicModule, Module } from '@nestjs/common';
+import type { Clock } from './common/clock.js';
+import { createRateLimitModule } from './common/rate-limit.js';
+import type { AppConfig } from './config/app-config.js';
+import { ConfigModule } from './config/config.module.js';
+import { DatabaseModule } from './database/database.module.js';
+import { JobsModule } from './jobs/jobs.module.js';
+
+@Module({
+  imports: [createRateLimitModule(), DatabaseModule, JobsModule],
+})
+export class AppModule {
+  static forRoot(config: AppConfig, clock: Clock): DynamicModule {
+    return {
+      module: AppModule,
+      imports: [ConfigModule.forRoot(config, clock)],
+    };
+  }
+}
