@@ -17,6 +17,7 @@ import type { FastifyRequest } from 'fastify';
 import { AppConfig, type RateLimitTier } from '../config/app-config.js';
 import { ApiException } from './api-exception.js';
 import { MINUTE_MS } from './duration.js';
+import { FixedWindowStorage } from './fixed-window-storage.js';
 
 const TIER_KEY = 'rateLimitTier';
 
@@ -41,7 +42,7 @@ class RateLimitGuard extends ThrottlerGuard {
 }
 
 /**
- * Limits a route, or each route of a controller, per user if it needs a
+ * Limits a route, or each route of a controller, per user if it has a
  * session and per client address otherwise. Apply it at one level only.
  */
 export function RateLimit(tier: RateLimitTier) {
@@ -64,6 +65,7 @@ export function createRateLimitModule(): DynamicModule {
       };
       return {
         setHeaders: false,
+        storage: new FixedWindowStorage(),
         throttlers: [{ ttl: MINUTE_MS, limit: getLimit }],
       };
     },
