@@ -1,14 +1,28 @@
 // The root module: lists every feature, in the order of the import rules.
 import { type DynamicModule, Module } from '@nestjs/common';
+import { AuthModule } from './auth/auth.module.js';
 import type { Clock } from './common/clock.js';
 import { createRateLimitModule } from './common/rate-limit.js';
 import type { AppConfig } from './config/app-config.js';
 import { ConfigModule } from './config/config.module.js';
 import { DatabaseModule } from './database/database.module.js';
+import { DevicesModule } from './devices/devices.module.js';
+import { HealthModule } from './health/health.module.js';
 import { JobsModule } from './jobs/jobs.module.js';
+import { SavedPlacesModule } from './saved-places/saved-places.module.js';
+import { UsersModule } from './users/users.module.js';
 
 @Module({
-  imports: [createRateLimitModule(), DatabaseModule, JobsModule],
+  imports: [
+    createRateLimitModule(),
+    DatabaseModule,
+    JobsModule,
+    UsersModule,
+    SavedPlacesModule,
+    DevicesModule,
+    AuthModule,
+    HealthModule,
+  ],
 })
 export class AppModule {
   static forRoot(config: AppConfig, clock: Clock): DynamicModule {
