@@ -1,11 +1,17 @@
 // The loaded service area: settings, polygon, service hours and legal texts.
 import type { MultiPolygon } from 'geojson';
+import type { Language } from '../common/language.js';
 import {
   readAreaFile,
   readAreaManifest,
   type AreaFileName,
 } from './area-directory.js';
-import type { AreaSettings, LegalDocuments } from './area-settings.js';
+import {
+  areaSettingsSchema,
+  type AreaSettings,
+  type LegalDocuments,
+} from './area-settings.js';
+import type { LegalTexts, ServiceArea } from './area.dto.js';
 import { isInsidePolygon, type Coordinate } from './geometry.js';
 import { getServiceStatus, type ServiceStatus } from './service-hours.js';
 
@@ -16,7 +22,7 @@ export class AreaService {
 
   constructor(readonly directory: string) {
     const manifest = readAreaManifest(directory);
-    this.settings = manifest;
+    this.settings = areaSettingsSchema.strip().parse(manifest);
     this.polygon = manifest.polygon;
     this.legalDocuments = this.readFile('legal.json');
   }
@@ -34,7 +40,20 @@ export class AreaService {
     return getServiceStatus(this.settings, now);
   }
 
-  getLegalTexts(language: 'de' | 'en') {
+  describeArea(now: Date): ServiceArea {
+    const { isOpen, closesAt, nextServiceAt } = this.getServiceStatus(now);
+    return {
+      ...this.settings,
+      polygon: this.polygon,
+      serviceStatus: {
+        isOpen,
+        closesAt: closesAt?.toISOString() ?? null,
+        nextServiceAt: nextServiceAt?.toISOString() ?? null,
+      },
+    };
+  }
+
+  getLegalTexts(language: Language): LegalTexts {
     const { terms, privacy } = this.legalDocuments;
     return { terms: terms[language], privacy: privacy[language] };
   }

@@ -1,5 +1,7 @@
 // Request and response schemas of the stop and walking routes.
 import { z } from 'zod';
+import { coordinateQuerySchema } from '../common/coordinate.js';
+import { walkingSpeedSchema } from '../common/mobility-needs.js';
 
 export const virtualStopSchema = z
   .object({
@@ -11,6 +13,15 @@ export const virtualStopSchema = z
   .meta({ id: 'VirtualStop' });
 
 export type VirtualStop = z.infer<typeof virtualStopSchema>;
+
+export const walkQuerySchema = z.object({
+  from: coordinateQuerySchema,
+  to: coordinateQuerySchema,
+  stepFree: z.stringbool().default(false),
+  walkingSpeed: walkingSpeedSchema.default('normal'),
+});
+
+export type WalkQuery = z.infer<typeof walkQuerySchema>;
 
 export const walkingStepSchema = z
   .object({

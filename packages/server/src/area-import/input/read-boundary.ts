@@ -1,0 +1,83 @@
+// Reads boundary.geojson as one MultiPolygon.
+import type { MultiPolygon, Position } from 'geojson';
+import { z } from 'zod';
+import { InputError } from './input-error.js';
+import { readValidatedFile } from './read-text-file.js';
+
+const RANGE_MESSAGE =
+  'must be [longitude, latitude] in WGS 84 degrees (EPSG:4326)';
+
+const positionSchema = z
+  .array(z.number())
+  .min(2)
+  .transform(([lng, lat]): Position => [lng, lat]);
+
+function closeRing(ring: Position[]): Position[] {
+  const [first, last] = [ring[0], ring[ring.length - 1]];
+  return first[0] === last[0] && first[1] === last[1] ? ring : [...ring, first];
+}
+
+const ringSchema = z
+  .array(positionSchema)
+  .min(3)
+  .refine(
+    ring =>
+      ring.every(([lng, lat]) => Math.abs(lng) <= 180 && Math.abs(lat) <= 90),
+    `positions ${RANGE_MESSAGE}`
+  )
+  .transform(closeRing);
+
+const polygonSchema = z.array(ringSchema).min(1);
+
+const geometrySchemas = [
+  z.object({ type: z.literal('Polygon'), coordinates: polygonSchema }),
+  z.object({
+    type: z.literal('MultiPolygon'),
+    coordinates: z.array(polygonSchema),
+  }),
+  // Exports of a boundary relation include its label point and border lines.
+  z.object({
+    type: z.enum(['Point', 'MultiPoint', 'LineString', 'MultiLineString']),
+  }),
+] as const;
+
+const featureSchema = z.object({
+  type: z.literal('Feature'),
+  geometry: z.discriminatedUnion('type', geometrySchemas).nullable(),
+});
+
+const boundarySchema = z.discriminatedUnion('type', [
+  ...geometrySchemas,
+  featureSchema,
+  z.object({
+    type: z.literal('FeatureCollection'),
+    features: z.array(featureSchema),
+  }),
+]);
+
+function collectPolygons(
+  geoJson: z.infer<typeof boundarySchema> | null
+): Position[][][] {
+  switch (geoJson?.type) {
+    case 'Polygon':
+      return [geoJson.coordinates];
+    case 'MultiPolygon':
+      return geoJson.coordinates;
+    case 'Feature':
+      return collectPolygons(geoJson.geometry);
+    case 'FeatureCollection':
+      return geoJson.features.flatMap(collectPolygons);
+    default:
+      return [];
+  }
+}
+
+export async function readBoundary(filePath: string): Promise<MultiPolygon> {
+  const coordinates = collectPolygons(
+    await readValidatedFile(filePath, boundarySchema)
+  );
+  if (coordinates.length === 0) {
+    throw new InputError(filePath, 'it contains no Polygon or MultiPolygon.');
+  }
+  return { type: 'MultiPolygon', coordinates };
+}
