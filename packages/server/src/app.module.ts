@@ -1,5 +1,6 @@
 // The root module: lists every feature, in the order of the import rules.
 import { type DynamicModule, Module } from '@nestjs/common';
+import { AreaModule } from './area/area.module.js';
 import { AuthModule } from './auth/auth.module.js';
 import type { Clock } from './common/clock.js';
 import { createRateLimitModule } from './common/rate-limit.js';
@@ -9,6 +10,7 @@ import { DatabaseModule } from './database/database.module.js';
 import { DevicesModule } from './devices/devices.module.js';
 import { HealthModule } from './health/health.module.js';
 import { JobsModule } from './jobs/jobs.module.js';
+import { RoutingModule } from './routing/routing.module.js';
 import { SavedPlacesModule } from './saved-places/saved-places.module.js';
 import { UsersModule } from './users/users.module.js';
 
@@ -17,7 +19,9 @@ import { UsersModule } from './users/users.module.js';
     createRateLimitModule(),
     DatabaseModule,
     JobsModule,
+    AreaModule,
     UsersModule,
+    RoutingModule,
     SavedPlacesModule,
     DevicesModule,
     AuthModule,
