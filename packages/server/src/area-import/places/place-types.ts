@@ -79,8 +79,8 @@ const RULES = [
 
   createRule('amenity=school', 'education', 'Schule, school'),
   createRule('amenity=kindergarten|childcare', 'education', 'Kindergarten, Kita'),
-  createRule('amenity=university|college', 'education', 'Hochschule, Universität, university'),
-  createRule('amenity=music_school|language_school|driving_school', 'education'),
+  createRule('amenity=university', 'education', 'Hochschule, Universität, university'),
+  createRule('amenity=college|music_school|language_school|driving_school', 'education'),
 
   createRule('amenity=library', 'culture', 'Bibliothek, Bücherei, library'),
   createRule('amenity=cinema', 'culture', 'Kino, cinema'),
