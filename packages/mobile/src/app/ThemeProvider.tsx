@@ -1,0 +1,26 @@
+// Chooses the theme from the rider's preference and the phone's setting.
+
+import type { ReactNode } from 'react';
+import { StatusBar, useColorScheme } from 'react-native';
+
+import { useAppStore } from '../hooks/useAppContext';
+import { darkTheme, lightTheme } from '../theme/theme';
+import { ThemeContext } from '../theme/ThemeContext';
+
+type ThemeProviderProps = {
+  children: ReactNode;
+};
+
+export function ThemeProvider({ children }: ThemeProviderProps) {
+  const appearance = useAppStore('settings', state => state.appearance);
+  const systemScheme = useColorScheme();
+  const isDark =
+    (appearance === 'system' ? systemScheme : appearance) === 'dark';
+
+  return (
+    <ThemeContext value={isDark ? darkTheme : lightTheme}>
+      <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
+      {children}
+    </ThemeContext>
+  );
+}

@@ -1,0 +1,186 @@
+// The frame of a map screen: a full-bleed map, floating controls and one sheet.
+
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import LocateFixed from 'lucide-react-native/icons/locate-fixed';
+import { useContext, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
+import Animated, {
+  useAnimatedStyle,
+  useReducedMotion,
+  useSharedValue,
+} from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import {
+  useFollowingCamera,
+  type MapFocus,
+} from '../../hooks/useFollowingCamera';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
+import { createStylesHook, spacing } from '../../theme';
+import { IconButton } from '../IconButton';
+import { OfflineBanner } from '../OfflineBanner';
+import { AreaMap } from './AreaMap';
+import { MapAttribution } from './MapAttribution';
+import { MapSheet, SHEET_HANDLE_HEIGHT } from './MapSheet';
+
+/** Room around the focus for markers and their labels. */
+const FOCUS_MARGIN = { top: 44, side: 48, bottom: 36 };
+/** The share of the screen that stays map, however long the sheet's content. */
+const MIN_MAP_SHARE = 0.34;
+const CONTROLS_HEIGHT = 60;
+
+type MapScreenLayoutProps = {
+  /** What the camera fits into the part that the sheet leaves visible. */
+  focus: MapFocus;
+  /** Markers and lines. */
+  overlays?: ReactNode;
+  hasStops?: boolean;
+  /** Floats at the top, such as the back button. */
+  header?: ReactNode;
+  /** Stays below the sheet. With large text it scrolls with the content. */
+  footer?: ReactNode;
+  /** Keeps the re-centre button visible, which otherwise appears after a pan. */
+  locateButton?: { label: string; onPress: () => unknown };
+  /** The sheet's content. */
+  children: ReactNode;
+};
+
+export function MapScreenLayout({
+  focus,
+  overlays,
+  hasStops,
+  header,
+  footer,
+  locateButton,
+  children,
+}: MapScreenLayoutProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const windowSize = useWindowDimensions();
+  const isLargeText = useIsLargeText();
+  const isMotionReduced = useReducedMotion();
+  const isTab = useContext(BottomTabBarHeightContext) !== undefined;
+  const bottomInset = isTab ? 0 : insets.bottom;
+  const isFooterPinned = Boolean(footer) && !isLargeText;
+
+  const [size, setSize] = useState({
+    width: windowSize.width,
+    height: windowSize.height,
+  });
+  const [headerHeight, setHeaderHeight] = useState(0);
+  const [contentHeight, setContentHeight] = useState<number | null>(null);
+
+  const headerBottom = insets.top + spacing.s + headerHeight;
+  const minMapHeight = Math.max(
+    headerBottom + spacing.xxxl,
+    isLargeText ? 0 : windowSize.height * MIN_MAP_SHARE
+  );
+  const sheetHeight = Math.min(
+    Math.ceil(contentHeight ?? size.height / 2) + SHEET_HANDLE_HEIGHT,
+    size.height - minMapHeight
+  );
+
+  const { camera, isFollowing, stopFollowing, resumeFollowing } =
+    useFollowingCamera(focus, size, {
+      top: headerBottom + FOCUS_MARGIN.top,
+      right: FOCUS_MARGIN.side,
+      bottom: sheetHeight + FOCUS_MARGIN.bottom,
+      left: FOCUS_MARGIN.side,
+    });
+
+  const sheetPosition = useSharedValue(size.height);
+  const controlsStyle = useAnimatedStyle(() => ({
+    transform: [{ translateY: sheetPosition.get() - CONTROLS_HEIGHT }],
+  }));
+
+  function handleRecenter() {
+    resumeFollowing();
+    return locateButton?.onPress();
+  }
+
+  return (
+    <View style={styles.screen}>
+      <View
+        onLayout={({ nativeEvent: { layout } }) =>
+          setSize({ width: layout.width, height: layout.height })
+        }
+        style={styles.mapArea}
+      >
+        <AreaMap
+          camera={camera}
+          isCameraAnimated={!isMotionReduced}
+          hasStops={hasStops}
+          onPan={stopFollowing}
+        >
+          {overlays}
+        </AreaMap>
+        <View
+          onLayout={event => setHeaderHeight(event.nativeEvent.layout.height)}
+          style={[styles.header, { top: insets.top + spacing.s }]}
+        >
+          <OfflineBanner style={styles.offlineBanner} />
+          {header}
+        </View>
+        <Animated.View style={[styles.controls, controlsStyle]}>
+          <MapAttribution />
+          {(locateButton || !isFollowing) && (
+            <IconButton
+              icon={LocateFixed}
+              label={locateButton?.label ?? t('common.map.recenter')}
+              isFloating
+              onPress={handleRecenter}
+            />
+          )}
+        </Animated.View>
+        <MapSheet
+          height={sheetHeight}
+          bottomInset={isFooterPinned ? 0 : bottomInset}
+          position={sheetPosition}
+          onContentHeightChange={setContentHeight}
+        >
+          {children}
+          {!isFooterPinned && footer}
+        </MapSheet>
+      </View>
+      {isFooterPinned && (
+        <View
+          style={[styles.footer, { paddingBottom: bottomInset + spacing.s }]}
+        >
+          {footer}
+        </View>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createStylesHook(({ colors, floatingShadow }) => ({
+  screen: { flex: 1, backgroundColor: colors.background },
+  mapArea: { flex: 1, overflow: 'hidden' },
+  header: {
+    position: 'absolute',
+    left: spacing.l,
+    right: spacing.l,
+    gap: spacing.s,
+    pointerEvents: 'box-none',
+  },
+  offlineBanner: { boxShadow: floatingShadow },
+  controls: {
+    position: 'absolute',
+    top: 0,
+    left: spacing.m,
+    right: spacing.l,
+    height: CONTROLS_HEIGHT,
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    justifyContent: 'space-between',
+    paddingBottom: spacing.s,
+    pointerEvents: 'box-none',
+  },
+  footer: {
+    gap: spacing.s,
+    paddingHorizontal: spacing.xl,
+    paddingTop: spacing.xs,
+  },
+}));

@@ -1,0 +1,107 @@
+// The bottom sheet above a map. It fits its content and never closes.
+
+import BottomSheet, {
+  BottomSheetScrollView,
+  useBottomSheet,
+} from '@gorhom/bottom-sheet';
+import { useMemo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+import type { SharedValue } from 'react-native-reanimated';
+
+import { createStylesHook, radius, spacing } from '../../theme';
+
+export const SHEET_HANDLE_HEIGHT = 22;
+const COLLAPSED_HEIGHT = 112;
+
+type MapSheetProps = {
+  /** Height when expanded, including the handle; taller content scrolls. */
+  height: number;
+  bottomInset: number;
+  /** Receives the distance from the container's top to the sheet's. */
+  position: SharedValue<number>;
+  onContentHeightChange: (height: number) => void;
+  children: ReactNode;
+};
+
+export function MapSheet({
+  height,
+  bottomInset,
+  position,
+  onContentHeightChange,
+  children,
+}: MapSheetProps) {
+  const styles = useStyles();
+  const snapPoints = useMemo(
+    () => [Math.min(COLLAPSED_HEIGHT, height - 1), height],
+    [height]
+  );
+
+  return (
+    <BottomSheet
+      index={1}
+      snapPoints={snapPoints}
+      enableDynamicSizing={false}
+      enableOverDrag={false}
+      animateOnMount={false}
+      animatedPosition={position}
+      // Otherwise iOS reads the sheet as one element and hides its content.
+      accessible={false}
+      accessibilityRole="none"
+      accessibilityLabel={null}
+      backgroundComponent={SheetBackground}
+      handleComponent={SheetHandle}
+    >
+      <BottomSheetScrollView>
+        <View
+          onLayout={event =>
+            onContentHeightChange(event.nativeEvent.layout.height)
+          }
+          style={[styles.content, { paddingBottom: bottomInset + spacing.s }]}
+        >
+          {children}
+        </View>
+      </BottomSheetScrollView>
+    </BottomSheet>
+  );
+}
+
+function SheetBackground() {
+  return <View style={useStyles().background} />;
+}
+
+function SheetHandle() {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { animatedIndex, collapse, expand } = useBottomSheet();
+  return (
+    <Pressable
+      role="button"
+      aria-label={t('common.map.toggleSheet')}
+      hitSlop={{ top: spacing.m, bottom: spacing.m }}
+      onPress={() => (animatedIndex.get() < 0.5 ? expand() : collapse())}
+      style={styles.handle}
+    >
+      <View style={styles.grip} />
+    </Pressable>
+  );
+}
+
+const useStyles = createStylesHook(({ colors, floatingShadow }) => ({
+  background: {
+    position: 'absolute',
+    inset: 0,
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+    backgroundColor: colors.background,
+    boxShadow: floatingShadow,
+  },
+  handle: { height: SHEET_HANDLE_HEIGHT, alignItems: 'center', paddingTop: 10 },
+  grip: {
+    width: 44,
+    height: 4,
+    borderRadius: radius.round,
+    backgroundColor: colors.handle,
+  },
+  content: { gap: spacing.m, paddingHorizontal: spacing.xl },
+}));

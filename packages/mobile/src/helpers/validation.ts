@@ -1,0 +1,20 @@
+// Connects zod schemas to Formik.
+
+import { setIn, type FormikErrors } from 'formik';
+import type { ZodType } from 'zod';
+
+/** Returns a Formik `validate` function that reports each field's first issue. */
+export function createValidator<Values>(schema: ZodType<unknown, Values>) {
+  return (values: Values): FormikErrors<Values> => {
+    const issues = schema.safeParse(values).error?.issues ?? [];
+    return issues.reduceRight<FormikErrors<Values>>(
+      (errors, issue) => setIn(errors, issue.path.join('.'), issue.message),
+      {}
+    );
+  };
+}
+
+/** The length that the server counts, in which an emoji is one character. */
+export function countCodePoints(text: string): number {
+  return Array.from(text).length;
+}

@@ -1,0 +1,11 @@
+// Reads a React context that has no meaningful default value.
+
+import { useContext, type Context } from 'react';
+
+export function useRequiredContext<Value>(context: Context<Value | null>) {
+  const value = useContext(context);
+  if (value === null) {
+    throw new Error(`${context.displayName} has no provider.`);
+  }
+  return value;
+}

@@ -1,0 +1,23 @@
+// The English texts, which define the translation keys.
+
+import { auth } from './auth';
+import { booking } from './booking';
+import { common, errors, format } from './common';
+import { payment } from './payment';
+import { profile } from './profile';
+import { rating } from './rating';
+import { ride } from './ride';
+import { trips } from './trips';
+
+export const en = {
+  auth,
+  booking,
+  common,
+  errors,
+  format,
+  payment,
+  profile,
+  rating,
+  ride,
+  trips,
+};

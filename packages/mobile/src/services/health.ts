@@ -1,0 +1,7 @@
+// The backend's health check.
+
+import { unwrapResult, type ApiClient } from './client';
+
+export function checkHealth(api: ApiClient) {
+  return unwrapResult(api.GET('/health'));
+}
