@@ -10,6 +10,9 @@ import { DatabaseModule } from './database/database.module.js';
 import { DevicesModule } from './devices/devices.module.js';
 import { HealthModule } from './health/health.module.js';
 import { JobsModule } from './jobs/jobs.module.js';
+import { OffersModule } from './offers/offers.module.js';
+import { PaymentsModule } from './payments/payments.module.js';
+import { PlacesModule } from './places/places.module.js';
 import { RoutingModule } from './routing/routing.module.js';
 import { SavedPlacesModule } from './saved-places/saved-places.module.js';
 import { UsersModule } from './users/users.module.js';
@@ -21,9 +24,12 @@ import { UsersModule } from './users/users.module.js';
     JobsModule,
     AreaModule,
     UsersModule,
+    PlacesModule,
     RoutingModule,
     SavedPlacesModule,
     DevicesModule,
+    OffersModule,
+    PaymentsModule,
     AuthModule,
     HealthModule,
   ],
