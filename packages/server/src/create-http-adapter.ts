@@ -1,26 +1,45 @@
 // Configures Fastify: limits, the proxy, the access log and common headers.
 import { FastifyAdapter } from '@nestjs/platform-fastify';
-import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import type {
+  FastifyError,
+  FastifyReply,
+  FastifyRequest,
+  onRequestHookHandler,
+} from 'fastify';
 import { sendApiError } from './common/api-exception.filter.js';
 import {
   applyBodyLimit,
   DEFAULT_BODY_LIMIT_BYTES,
 } from './common/body-limit.js';
+import { sendClientError } from './common/client-error.js';
 import type { Clock } from './common/clock.js';
 import type { AppConfig } from './config/app-config.js';
 import { logResponse } from './logging/log-response.js';
 
 const REQUEST_RECEIVE_TIMEOUT_MS = 30_000;
 
+// Many clients declare JSON on every request, also on a DELETE without a body,
+// which Fastify would reject as empty JSON.
+const ignoreContentTypeWithoutBody: onRequestHookHandler = (
+  { headers },
+  _reply,
+  done
+) => {
+  if (!headers['transfer-encoding'] && !Number(headers['content-length'])) {
+    delete headers['content-type'];
+  }
+  done();
+};
+
 export function createHttpAdapter(
   config: AppConfig,
   clock: Clock
 ): FastifyAdapter {
-  const setCommonHeaders = (reply: FastifyReply) => {
-    reply.header('X-Server-Time', clock.now().toISOString());
+  const getCommonHeaders = () => ({
+    'X-Server-Time': clock.now().toISOString(),
     // A cached response would carry an old server time.
-    reply.header('Cache-Control', 'no-store');
-  };
+    'Cache-Control': 'no-store',
+  });
 
   const adapter = new FastifyAdapter({
     bodyLimit: DEFAULT_BODY_LIMIT_BYTES,
@@ -28,23 +47,23 @@ export function createHttpAdapter(
     trustProxy: config.trustedProxies.length > 0 && config.trustedProxies,
     // A request on an open connection is still served during shutdown.
     return503OnClosing: false,
-    // A malformed URL fails before routing, where no hook or filter runs.
+    // These two get the errors before routing, where no hook or filter runs.
+    clientErrorHandler: (error, socket) =>
+      sendClientError(error, socket, getCommonHeaders()),
     frameworkErrors: (
       error: FastifyError,
       _request: FastifyRequest,
       reply: FastifyReply
-    ) => {
-      setCommonHeaders(reply);
-      sendApiError(reply, error);
-    },
+    ) => sendApiError(reply.headers(getCommonHeaders()), error),
   });
 
   adapter
     .getInstance()
     .addHook('onRoute', applyBodyLimit)
+    .addHook('onRequest', ignoreContentTypeWithoutBody)
     .addHook('onResponse', logResponse)
     .addHook('onSend', (_request, reply, payload, done) => {
-      setCommonHeaders(reply);
+      reply.headers(getCommonHeaders());
       done(null, payload);
     });
   return adapter;

@@ -19,7 +19,7 @@ import { ApiException } from './api-exception.js';
 import { MINUTE_MS } from './duration.js';
 import { FixedWindowStorage } from './fixed-window-storage.js';
 
-const TIER_KEY = 'rateLimitTier';
+export const RATE_LIMIT_TIER_KEY = 'rateLimitTier';
 
 @Injectable()
 class RateLimitGuard extends ThrottlerGuard {
@@ -47,7 +47,7 @@ class RateLimitGuard extends ThrottlerGuard {
  */
 export function RateLimit(tier: RateLimitTier) {
   return applyDecorators(
-    SetMetadata(TIER_KEY, tier),
+    SetMetadata(RATE_LIMIT_TIER_KEY, tier),
     UseGuards(RateLimitGuard)
   );
 }
@@ -57,10 +57,10 @@ export function createRateLimitModule(): DynamicModule {
     inject: [AppConfig, Reflector],
     useFactory: (config: AppConfig, reflector: Reflector) => {
       const getLimit = (context: ExecutionContext) => {
-        const tier = reflector.getAllAndOverride<RateLimitTier>(TIER_KEY, [
-          context.getHandler(),
-          context.getClass(),
-        ]);
+        const tier = reflector.getAllAndOverride<RateLimitTier>(
+          RATE_LIMIT_TIER_KEY,
+          [context.getHandler(), context.getClass()]
+        );
         return config.rateLimitsPerMinute[tier];
       };
       return {

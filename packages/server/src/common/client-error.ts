@@ -1,0 +1,33 @@
+// Answers a request that Node's HTTP parser rejects before Fastify sees it.
+import { STATUS_CODES } from 'node:http';
+import type { Socket } from 'node:net';
+import type { ConnectionError } from 'fastify';
+import { ApiException, createValidationException } from './api-exception.js';
+
+export function sendClientError(
+  error: ConnectionError,
+  socket: Socket,
+  commonHeaders: Record<string, string>
+): void {
+  if (socket.writable) {
+    const exception =
+      error.code === 'HPE_HEADER_OVERFLOW'
+        ? new ApiException(
+            'payload_too_large',
+            'The URL or the headers are too large'
+          )
+        : createValidationException({
+            request: 'The HTTP request is malformed or incomplete',
+          });
+    const body = JSON.stringify(exception.toBody());
+    const lines = [
+      `HTTP/1.1 ${exception.status} ${STATUS_CODES[exception.status]}`,
+      ...Object.entries(commonHeaders).map(header => header.join(': ')),
+      'Connection: close',
+      'Content-Type: application/json',
+      `Content-Length: ${Buffer.byteLength(body)}`,
+    ];
+    socket.write(`${lines.join('\r\n')}\r\n\r\n${body}`);
+  }
+  socket.destroy();
+}
