@@ -2,6 +2,7 @@
 
 import type { QueryClient } from '@tanstack/react-query';
 
+import { isRideActive } from '../helpers/rideStates';
 import { queryKeys } from './queryKeys';
 import type { Ride } from './types';
 
@@ -13,14 +14,19 @@ export function cacheRide(queryClient: QueryClient, ride: Ride): Ride {
   }
 
   queryClient.setQueryData(queryKeys.ride(ride.id), ride);
-  if (
-    cachedRide?.state !== ride.state ||
-    cachedRide.payment?.status !== ride.payment?.status
-  ) {
+  if (cachedRide ? hasProgressed(cachedRide, ride) : isRideActive(ride)) {
     void queryClient.invalidateQueries({ queryKey: queryKeys.rideHistory });
     void queryClient.invalidateQueries({
       queryKey: queryKeys.receipts(ride.id),
     });
   }
   return ride;
+}
+
+function hasProgressed(before: Ride, after: Ride): boolean {
+  return (
+    before.state !== after.state ||
+    before.payment.status !== after.payment.status ||
+    before.rating?.id !== after.rating?.id
+  );
 }

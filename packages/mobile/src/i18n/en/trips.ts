@@ -1,1 +1,69 @@
-export const trips = {};
+// English texts of Trips and Trip detail.
+
+export const trips = {
+  title: 'Trips',
+  upcoming: 'Upcoming',
+  empty: {
+    title: 'No rides yet — where to?',
+    message: 'Your rides and receipts will appear here.',
+    action: 'Plan a ride',
+  },
+  guest: {
+    title: 'Your rides in one place',
+    message: 'Sign in to book, and to find your rides and receipts here.',
+  },
+  summary: '{{time}}, {{status}}, from {{origin}} to {{destination}}, {{fare}}',
+  status: {
+    requested: 'Not booked',
+    booked: 'Booked',
+    vehicle_approaching: 'On its way',
+    on_board: 'On board',
+    completed: 'Completed',
+    cancelled: 'Cancelled',
+    no_show: 'Missed',
+    refunded: 'Refunded',
+  },
+  timeline: {
+    booked: 'Booked',
+    route: '{{origin}} to {{destination}}',
+    pickup: 'Pickup',
+    pickedUp: 'Picked up',
+    dropoff: 'Drop-off',
+    droppedOff: 'Dropped off',
+    cancelledByRider: 'Cancelled by you',
+    cancelledByOperator: 'Cancelled by the operator',
+    noShow: 'Pickup missed',
+  },
+  payment: {
+    reserved: '{{amount}} reserved',
+    reservedDetail: 'On {{card}}. Charged after the ride.',
+    due: '{{amount}} will be charged',
+    dueDetail: 'To {{card}}. Your receipt follows by e-mail.',
+    free: 'No charge',
+    freeDetail: 'The amount reserved on {{card}} is released.',
+  },
+  receipt: {
+    title: { payment: 'Receipt {{number}}', refund: 'Refund {{number}}' },
+    service: {
+      ride: 'Fare, net',
+      late_cancellation: 'Cancellation fee, net',
+      no_show: 'Missed pickup, net',
+    },
+    vat: 'VAT {{percent}}',
+    total: { payment: 'Paid with {{card}}', refund: 'Refunded to {{card}}' },
+    issuedOn: 'Issued on',
+    serviceDate: 'Shuttle ride on',
+    corrects: 'Corrects receipt',
+    share: 'Share',
+    shareName: 'Share {{title}}',
+  },
+  rating: {
+    title: 'Your rating',
+    stars: 'Your rating: {{stars}} of 5 stars',
+    queued: 'Will be sent when you’re back online',
+    rate: 'Rate ride',
+  },
+  followRide: 'Follow ride',
+  rideAgain: 'Ride again',
+  rideBack: 'Ride back',
+};

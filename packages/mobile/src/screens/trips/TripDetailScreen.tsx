@@ -1,5 +1,66 @@
-import { Screen } from '../../components/Screen';
+// One ride: its map, timeline, receipt and rating.
 
-export function TripDetailScreen() {
-  return <Screen title="TripDetail">{null}</Screen>;
+import { useTranslation } from 'react-i18next';
+
+import { AppText } from '../../components/AppText';
+import { BackButton } from '../../components/BackButton';
+import { MapScreenLayout } from '../../components/map/MapScreenLayout';
+import { getTripCoordinates, TripRoute } from '../../components/map/TripRoute';
+import { QueryContent } from '../../components/QueryContent';
+import { Screen } from '../../components/Screen';
+import { SplitRow } from '../../components/SplitRow';
+import { RideStatusBadge } from '../../components/trips/RideStatusBadge';
+import { TripActions } from '../../components/trips/TripActions';
+import { TripPayment } from '../../components/trips/TripPayment';
+import { TripRating } from '../../components/trips/TripRating';
+import { TripTimeline } from '../../components/trips/TripTimeline';
+import { getRideDestination } from '../../helpers/geometry';
+import { useFormatter } from '../../hooks/useFormatter';
+import { useRide } from '../../hooks/useRide';
+import type { ScreenProps } from '../../navigation/types';
+
+export function TripDetailScreen({ route }: ScreenProps<'TripDetail'>) {
+  const { t } = useTranslation();
+  const { formatDay } = useFormatter();
+  const rideQuery = useRide(route.params.rideId);
+  const ride = rideQuery.data;
+
+  if (!ride) {
+    return (
+      <Screen>
+        <QueryContent query={rideQuery} skeletonShape="cards">
+          {() => null}
+        </QueryContent>
+      </Screen>
+    );
+  }
+
+  const passengers = t('common.passengerCount', { count: ride.passengers });
+  return (
+    <MapScreenLayout
+      focus={{ key: ride.id, coordinates: getTripCoordinates(ride) }}
+      overlays={
+        <TripRoute
+          trip={ride}
+          pickupStop={ride.pickupStop}
+          dropoffStop={ride.dropoffStop}
+          destination={getRideDestination(ride)}
+        />
+      }
+      header={<BackButton isFloating />}
+      footer={<TripActions ride={ride} />}
+    >
+      <SplitRow value={<RideStatusBadge ride={ride} />}>
+        <AppText role="heading" variant="title">
+          {formatDay(ride.boardedAt ?? ride.pickupFrom)}
+        </AppText>
+        <AppText variant="caption" color="secondaryText">
+          {ride.vehicle ? `${passengers} · ${ride.vehicle.plate}` : passengers}
+        </AppText>
+      </SplitRow>
+      <TripTimeline ride={ride} />
+      <TripPayment ride={ride} />
+      <TripRating ride={ride} />
+    </MapScreenLayout>
+  );
 }
