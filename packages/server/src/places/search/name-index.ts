@@ -1,7 +1,11 @@
 // An inverted index from the terms of names, keywords and context to documents.
 import { COSTS } from './costs.js';
 import { listSpellings, splitWords } from './normalize-text.js';
-import { TermDictionary } from './term-dictionary.js';
+import {
+  TermDictionary,
+  type EditLimits,
+  type TermMatch,
+} from './term-dictionary.js';
 
 export interface SearchDocument {
   name: string;
@@ -14,154 +18,142 @@ export interface SearchDocument {
 export interface Posting<Document> {
   document: Document;
   cost: number;
-  /** The number of letters in the name or keyword that the term is from; 0 for context. */
+  /** The number of letters in the name or keyword that the term is from. */
   nameLength: number;
 }
 
-export interface PostingMatch<Document> {
-  postings: Posting<Document>[];
-  cost: number;
-  editCount: number;
-  isPrefix: boolean;
-  /** The number of letters of the name that the text accounts for. */
-  matchedLength: number;
+/** What a span, a run of consecutive query words, matches. */
+export interface SpanMatches<Document> {
+  /** The number of letters in the span. */
+  length: number;
+  names: TermMatch<Posting<Document>>[];
+  /** Thousands of documents share a context text, so its terms lead to the text only. */
+  contexts: TermMatch<string>[];
 }
 
-/** Finds the postings for a run of normalized query `words`. */
-export type FindPostings<Document> = (
+export type FindSpan<Document> = (
   words: string[],
   maxEditCount: number
-) => PostingMatch<Document>[];
+) => SpanMatches<Document>;
 
 /** From this length on, a text may have two typing errors. */
 export const TWO_EDIT_LENGTH = 8;
 const ONE_EDIT_LENGTH = 3;
-const MIN_INFIX_LENGTH = 4;
 const MIN_FUZZY_PREFIX_LENGTH = 5;
+const MIN_INFIX_LENGTH = 4;
 const MAX_WORDS_PER_TERM = 12;
 
 /** Short texts and numbers resemble too many terms to be corrected. */
-function limitEditCount(text: string, maxEditCount: number): number {
-  if (text.length < ONE_EDIT_LENGTH || /\d/.test(text)) return 0;
-  return Math.min(maxEditCount, text.length < TWO_EDIT_LENGTH ? 1 : 2);
+function getEditLimits(text: string, maxEditCount: number): EditLimits {
+  if (text.length < ONE_EDIT_LENGTH || /\d/.test(text))
+    return { term: 0, prefix: 0 };
+  const term = Math.min(maxEditCount, text.length < TWO_EDIT_LENGTH ? 1 : 2);
+  return { term, prefix: text.length < MIN_FUZZY_PREFIX_LENGTH ? 0 : term };
 }
 
-function listTextSpellings(text: string): string[][] {
-  return listSpellings(splitWords(text));
+interface Term {
+  text: string;
+  cost: number;
+  nameLength: number;
 }
 
 /**
- * Lists every run of consecutive `words`, joined without spaces. That makes
- * "Ulmerstraße" and "Ulmer Straße" the same term.
+ * Lists every run of consecutive words in `name`, joined without spaces. That
+ * makes "Ulmerstraße" and "Ulmer Straße" the same term.
  */
-function* listWordRuns(
-  words: string[]
-): Generator<[term: string, start: number]> {
-  for (let start = 0; start < words.length; start++) {
-    let term = '';
-    for (const word of words.slice(start, start + MAX_WORDS_PER_TERM)) {
-      term += word;
-      yield [term, start];
+function* listWordRuns(name: string): Generator<Term> {
+  for (const words of listSpellings(splitWords(name))) {
+    const nameLength = words.join('').length;
+    for (let start = 0; start < words.length; start++) {
+      let text = '';
+      for (const word of words.slice(start, start + MAX_WORDS_PER_TERM)) {
+        text += word;
+        yield { text, cost: start === 0 ? 0 : COSTS.laterWord, nameLength };
+      }
     }
   }
 }
 
-/** Lists the endings of `words`, among them the last parts of compounds. */
-function* listWordEndings(words: string[]): Generator<string> {
-  for (const word of words) {
-    for (let start = 2; start <= word.length - MIN_INFIX_LENGTH; start++) {
-      yield word.slice(start);
+/** Lists the endings of the words in `name`, among them the last parts of compounds. */
+function* listWordEndings(name: string): Generator<Term> {
+  for (const words of listSpellings(splitWords(name))) {
+    const nameLength = words.join('').length;
+    for (const word of words) {
+      for (let start = 2; start <= word.length - MIN_INFIX_LENGTH; start++) {
+        yield { text: word.slice(start), cost: COSTS.insideWord, nameLength };
+      }
     }
   }
 }
 
-function addPosting<Document>(
-  postingsByTerm: Map<string, Posting<Document>[]>,
-  term: string,
-  posting: Posting<Document>
-): void {
-  const postings = postingsByTerm.get(term);
-  if (postings) postings.push(posting);
-  else postingsByTerm.set(term, [posting]);
+function createEntries<Document>(
+  document: Document,
+  terms: Iterable<Term>,
+  baseCost = 0
+): [string, Posting<Document>][] {
+  return Array.from(terms, ({ text, cost, nameLength }) => [
+    text,
+    { document, cost: baseCost + cost, nameLength },
+  ]);
 }
 
 export class NameIndex<Document extends SearchDocument> {
   private readonly wordRuns: TermDictionary<Posting<Document>>;
   private readonly wordEndings: TermDictionary<Posting<Document>>;
+  private readonly contexts: TermDictionary<string>;
 
   constructor(documents: Document[]) {
-    const wordRuns = new Map<string, Posting<Document>[]>();
-    const wordEndings = new Map<string, Posting<Document>[]>();
-    for (const document of documents) {
-      for (const words of listTextSpellings(document.name)) {
-        const nameLength = words.join('').length;
-        for (const [term, start] of listWordRuns(words)) {
-          const cost = start === 0 ? 0 : COSTS.laterWord;
-          addPosting(wordRuns, term, { document, cost, nameLength });
-        }
-        const posting = { document, cost: COSTS.insideWord, nameLength };
-        for (const term of listWordEndings(words)) {
-          addPosting(wordEndings, term, posting);
-        }
-      }
-      for (const words of document.keywords.flatMap(listTextSpellings)) {
-        const nameLength = words.join('').length;
-        for (const [term, start] of listWordRuns(words)) {
-          const cost = COSTS.keyword + (start === 0 ? 0 : COSTS.laterWord);
-          addPosting(wordRuns, term, { document, cost, nameLength });
-        }
-      }
-      const posting = { document, cost: COSTS.context, nameLength: 0 };
-      for (const words of document.context.flatMap(listTextSpellings)) {
-        for (const [term] of listWordRuns(words)) {
-          addPosting(wordRuns, term, posting);
-        }
-      }
-    }
-    this.wordRuns = new TermDictionary(wordRuns);
-    this.wordEndings = new TermDictionary(wordEndings);
+    this.wordRuns = new TermDictionary(
+      documents.flatMap(document => [
+        ...createEntries(document, listWordRuns(document.name)),
+        ...document.keywords.flatMap(keyword =>
+          createEntries(document, listWordRuns(keyword), COSTS.keyword)
+        ),
+      ])
+    );
+    this.wordEndings = new TermDictionary(
+      documents.flatMap(document =>
+        createEntries(document, listWordEndings(document.name))
+      )
+    );
+    const contexts = new Set(documents.flatMap(document => document.context));
+    this.contexts = new TermDictionary(
+      [...contexts].flatMap(context =>
+        Array.from(listWordRuns(context), ({ text }): [string, string] => [
+          text,
+          context,
+        ])
+      )
+    );
   }
 
   /** Returns a lookup for one query, whose interpretations share most of their words. */
-  createCachedLookup(): FindPostings<Document> {
-    const cache = new Map<string, PostingMatch<Document>[]>();
+  createCachedLookup(): FindSpan<Document> {
+    const cache = new Map<string, SpanMatches<Document>>();
     return (words, maxEditCount) => {
       const key = `${maxEditCount} ${words.join(' ')}`;
-      const matches = cache.get(key) ?? this.findPostings(words, maxEditCount);
-      cache.set(key, matches);
-      return matches;
+      const span = cache.get(key) ?? this.findSpan(words, maxEditCount);
+      cache.set(key, span);
+      return span;
     };
   }
 
-  private findPostings(
+  private findSpan(
     words: string[],
     maxEditCount: number
-  ): PostingMatch<Document>[] {
-    return listSpellings(words).flatMap(spelling => {
-      const text = spelling.join('');
-      const matches = this.wordRuns
-        .findMatches(text, limitEditCount(text, maxEditCount))
-        .filter(
-          ({ isPrefix, editCount }) =>
-            !isPrefix ||
-            editCount === 0 ||
-            text.length >= MIN_FUZZY_PREFIX_LENGTH
-        );
-      const infixMatches =
-        text.length >= MIN_INFIX_LENGTH
-          ? this.wordEndings.findMatches(text, 0)
-          : [];
-      return [...matches, ...infixMatches].map(
-        ({ values, term, editCount, isPrefix }) => ({
-          postings: values,
-          cost: editCount * COSTS.edit + (isPrefix ? COSTS.partialWord : 0),
-          editCount,
-          isPrefix,
-          matchedLength: isPrefix
-            ? Math.min(text.length, term.length - 1)
-            : term.length,
-        })
-      );
-    });
+  ): SpanMatches<Document> {
+    const texts = listSpellings(words).map(spelling => spelling.join(''));
+    return {
+      length: words.join('').length,
+      names: texts.flatMap(text => [
+        ...this.wordRuns.findMatches(text, getEditLimits(text, maxEditCount)),
+        ...(text.length < MIN_INFIX_LENGTH
+          ? []
+          : this.wordEndings.findExactMatches(text)),
+      ]),
+      contexts: texts.flatMap(text =>
+        this.contexts.findMatches(text, getEditLimits(text, maxEditCount))
+      ),
+    };
   }
 }

@@ -8,7 +8,7 @@ import {
   getBaseNumber,
   normalizeHouseNumber,
 } from './house-numbers.js';
-import type { WordMatch } from './match-words.js';
+import type { WordMatch } from './word-matcher.js';
 import type { SearchDocument } from './name-index.js';
 
 interface NamedPlaceDocument extends SearchDocument {

@@ -6,10 +6,10 @@ import { COSTS } from './costs.js';
 import { findHouseNumbers } from './house-numbers.js';
 import {
   getTotalCost,
-  matchWords,
+  WordMatcher,
   type Tolerance,
   type WordMatch,
-} from './match-words.js';
+} from './word-matcher.js';
 import { NameIndex } from './name-index.js';
 import { splitWords } from './normalize-text.js';
 import {
@@ -130,11 +130,15 @@ export class PlaceIndex {
   /** Returns the best places for `query`. Of equal matches, the nearest to `proximity` is first. */
   searchPlaces(query: string, proximity = this.centroid): PlaceRecord[] {
     const interpretations = interpretQuery(query);
-    const findPostings = this.nameIndex.createCachedLookup();
+    const findSpan = this.nameIndex.createCachedLookup();
     const costs: CostsByPlace = new Map();
     for (const pass of PASSES) {
       for (const interpretation of interpretations) {
-        const matches = matchWords(findPostings, interpretation.words, pass);
+        const matches = new WordMatcher(
+          findSpan,
+          interpretation.words,
+          pass
+        ).findMatches();
         collectPlaces(matches, interpretation, costs);
       }
       if ([...costs.values()].some(cost => cost < pass.sufficientCost)) break;

@@ -36,17 +36,21 @@ it('finds exactly the terms that begin with the text within maxEditCount', () =>
       word,
       fc.nat(2),
       (terms, text, maxEditCount) => {
-        const dictionary = new TermDictionary(
-          new Map(terms.map(term => [term, []]))
-        );
+        const dictionary = new TermDictionary(terms.map(term => [term, term]));
         const expectedMatches = terms
           .toSorted()
-          .map(term => ({ term, editCount: measurePrefixDistance(text, term) }))
+          .map(term => ({
+            text: term,
+            editCount: measurePrefixDistance(text, term),
+          }))
           .filter(match => match.editCount <= maxEditCount);
 
-        expect(dictionary.findMatches(text, maxEditCount)).toMatchObject(
-          expectedMatches
-        );
+        expect(
+          dictionary.findMatches(text, {
+            term: maxEditCount,
+            prefix: maxEditCount,
+          })
+        ).toMatchObject(expectedMatches);
       }
     )
   );

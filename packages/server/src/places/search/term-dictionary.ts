@@ -1,12 +1,19 @@
 // A trie of terms that finds those beginning with a text, allowing typing errors.
+import { groupBy } from '../group-by.js';
 
 export interface TermMatch<Value> {
-  term: string;
+  text: string;
   values: Value[];
   /** Inserted, omitted, replaced or transposed letters. */
   editCount: number;
-  /** True if the text matches only the beginning of the term. */
+  /** True if only the beginning of the term matches. */
   isPrefix: boolean;
+}
+
+/** The most edits allowed to match a whole term, and to match the beginning of one. */
+export interface EditLimits {
+  term: number;
+  prefix: number;
 }
 
 /**
@@ -19,57 +26,74 @@ interface TrieNode {
   depth: number;
 }
 
-/**
- * Computes the row of the Damerau-Levenshtein matrix for the first `depth`
- * letters of `term` from the rows above it, and returns the row's minimum.
- */
-function computeRow(
-  rows: Uint8Array[],
-  text: string,
-  term: string,
-  depth: number
-): number {
-  const row = (rows[depth] ??= new Uint8Array(text.length + 1));
-  const previousRow = rows[depth - 1];
-  const letter = term.charCodeAt(depth - 1);
-  const previousLetter = term.charCodeAt(depth - 2);
-  let minimum = (row[0] = depth);
-  for (let column = 1; column <= text.length; column++) {
-    const textLetter = text.charCodeAt(column - 1);
-    let distance = Math.min(
-      previousRow[column] + 1,
-      row[column - 1] + 1,
-      previousRow[column - 1] + (textLetter === letter ? 0 : 1)
-    );
-    if (
-      textLetter === previousLetter &&
-      text.charCodeAt(column - 2) === letter
-    ) {
-      distance = Math.min(distance, rows[depth - 2][column - 2] + 1);
-    }
-    row[column] = distance;
-    minimum = Math.min(minimum, distance);
+/** The Damerau-Levenshtein distances between a text and the prefixes on a path through the trie. */
+class DistanceMatrix {
+  private readonly rows: number[][];
+
+  /** Every distance above `maxDistance` is treated alike. */
+  constructor(
+    private readonly text: string,
+    private readonly maxDistance: number
+  ) {
+    this.rows = [
+      Array.from({ length: text.length + 1 }, (_, column) => column),
+    ];
   }
-  return minimum;
+
+  /** Returns the distance between the whole text and the prefix of length `depth`. */
+  getDistance(depth: number): number {
+    return this.rows[depth][this.text.length];
+  }
+
+  /** Computes the row for the first `depth` letters of `term`, and returns its minimum. */
+  computeRow(term: string, depth: number): number {
+    const { rows, text, maxDistance } = this;
+    const row = (rows[depth] ??= new Array<number>(text.length + 1).fill(
+      maxDistance + 1
+    ));
+    const previousRow = rows[depth - 1];
+    const letter = term.charCodeAt(depth - 1);
+    row[0] = depth;
+    let minimum = depth;
+    // Cells further from the diagonal exceed maxDistance.
+    const lastColumn = Math.min(text.length, depth + maxDistance);
+    for (
+      let column = Math.max(1, depth - maxDistance);
+      column <= lastColumn;
+      column++
+    ) {
+      const textLetter = text.charCodeAt(column - 1);
+      const isTransposed =
+        depth > 1 &&
+        column > 1 &&
+        textLetter === term.charCodeAt(depth - 2) &&
+        letter === text.charCodeAt(column - 2);
+      row[column] = Math.min(
+        previousRow[column] + 1,
+        row[column - 1] + 1,
+        previousRow[column - 1] + (textLetter === letter ? 0 : 1),
+        isTransposed ? rows[depth - 2][column - 2] + 1 : maxDistance + 1
+      );
+      minimum = Math.min(minimum, row[column]);
+    }
+    return minimum;
+  }
 }
 
 export class TermDictionary<Value> {
   private readonly terms: string[];
   private readonly values: Value[][];
 
-  constructor(valuesByTerm: Map<string, Value[]>) {
-    this.terms = [...valuesByTerm.keys()].sort();
-    this.values = this.terms.map(term => valuesByTerm.get(term) ?? []);
+  constructor(entries: [term: string, value: Value][]) {
+    const entriesByTerm = groupBy(entries, ([term]) => term);
+    this.terms = [...entriesByTerm.keys()].sort();
+    this.values = this.terms.map(
+      term => entriesByTerm.get(term)?.map(([, value]) => value) ?? []
+    );
   }
 
-  /** Finds the terms that equal or begin with `text` after at most `maxEditCount` edits. */
-  findMatches(text: string, maxEditCount: number): TermMatch<Value>[] {
-    return maxEditCount === 0
-      ? this.findExactMatches(text)
-      : this.findFuzzyMatches(text, maxEditCount);
-  }
-
-  private findExactMatches(text: string): TermMatch<Value>[] {
+  /** Finds the terms that equal or begin with `text`. */
+  findExactMatches(text: string): TermMatch<Value>[] {
     const matches: TermMatch<Value>[] = [];
     let index = this.findPartitionPoint(
       0,
@@ -82,29 +106,30 @@ export class TermDictionary<Value> {
     return matches;
   }
 
-  private findFuzzyMatches(
-    text: string,
-    maxEditCount: number
-  ): TermMatch<Value>[] {
+  /** Finds the terms that equal or begin with `text` after the edits that `limits` allow. */
+  findMatches(text: string, limits: EditLimits): TermMatch<Value>[] {
+    if (limits.term === 0) return this.findExactMatches(text);
     const matches: TermMatch<Value>[] = [];
-    const rows = [new Uint8Array(text.length + 1).map((_, column) => column)];
+    const matrix = new DistanceMatrix(text, limits.term);
 
-    // `prefixEditCount` is the least distance of `text` to a shorter prefix.
+    // `prefixDistance` is the least allowed distance of `text` to a shorter prefix.
     const visitNode = (
       { start, end, depth }: TrieNode,
-      prefixEditCount: number
+      prefixDistance: number
     ) => {
-      const termEditCount = rows[depth][text.length];
-      const editCount = Math.min(termEditCount, prefixEditCount);
+      const distance = matrix.getDistance(depth);
+      const editCount = Math.min(distance, prefixDistance);
       let childStart = start;
       if (start < end && this.terms[start].length === depth) {
-        if (editCount <= maxEditCount) {
+        if (editCount <= limits.term) {
           matches.push(
-            this.createMatch(start, editCount, termEditCount > editCount)
+            this.createMatch(start, editCount, editCount < distance)
           );
         }
         childStart++;
       }
+      const childPrefixDistance =
+        editCount <= limits.prefix ? editCount : Infinity;
       while (childStart < end) {
         const term = this.terms[childStart];
         const childEnd = this.findPartitionPoint(
@@ -112,11 +137,11 @@ export class TermDictionary<Value> {
           end,
           other => other.charCodeAt(depth) === term.charCodeAt(depth)
         );
-        const rowMinimum = computeRow(rows, text, term, depth + 1);
-        if (Math.min(rowMinimum, editCount) <= maxEditCount) {
+        const rowMinimum = matrix.computeRow(term, depth + 1);
+        if (Math.min(rowMinimum, childPrefixDistance) <= limits.term) {
           visitNode(
             { start: childStart, end: childEnd, depth: depth + 1 },
-            editCount
+            childPrefixDistance
           );
         }
         childStart = childEnd;
@@ -133,7 +158,7 @@ export class TermDictionary<Value> {
     isPrefix: boolean
   ): TermMatch<Value> {
     return {
-      term: this.terms[index],
+      text: this.terms[index],
       values: this.values[index],
       editCount,
       isPrefix,
