@@ -1,0 +1,87 @@
+// SQL that reads rides together with their payment and rating.
+import { Injectable } from '@nestjs/common';
+import { and, desc, eq, isNotNull, type SQL, sql } from 'drizzle-orm';
+import type { NotificationSettings } from '../common/notification-settings.js';
+import { Database } from '../database/database.js';
+import { type PaymentRow, payments } from '../database/schema/payments.js';
+import { type RatingRow, ratings } from '../database/schema/ratings.js';
+import {
+  isCurrentRide,
+  type RideItinerary,
+  type RideRow,
+  rides,
+} from '../database/schema/rides.js';
+import { users } from '../database/schema/users.js';
+
+export interface RideRecord {
+  ride: RideRow;
+  itinerary: RideItinerary;
+  payment: PaymentRow;
+  rating: RatingRow | null;
+  notificationSettings: NotificationSettings;
+}
+
+@Injectable()
+export class RideReaderRepository {
+  constructor(private readonly database: Database) {}
+
+  async findRide(id: string): Promise<RideRecord | undefined> {
+    const [record] = await this.selectRides(eq(rides.id, id));
+    return record;
+  }
+
+  /** The user's open or active ride. */
+  async findCurrentRide(userId: string): Promise<RideRecord | undefined> {
+    const [record] = await this.selectRides(
+      and(eq(rides.userId, userId), isCurrentRide)
+    );
+    return record;
+  }
+
+  /** Rides that were booked, newest first, after the ride `cursor`. */
+  listBookedRides(
+    userId: string,
+    limit: number,
+    cursor?: string
+  ): Promise<RideRecord[]> {
+    const isAfterCursor = sql`(${rides.bookedAt}, ${rides.id}) < (
+      select booked_at, id from ${rides} where id = ${cursor} and user_id = ${userId}
+    )`;
+    return this.selectRides(
+      and(
+        eq(rides.userId, userId),
+        isNotNull(rides.bookedAt),
+        cursor ? isAfterCursor : undefined
+      ),
+      limit
+    );
+  }
+
+  listAllRides(userId: string): Promise<RideRecord[]> {
+    return this.selectRides(eq(rides.userId, userId));
+  }
+
+  /** Omits the rides of deleted accounts, which have no itinerary. */
+  private async selectRides(
+    condition: SQL | undefined,
+    limit?: number
+  ): Promise<RideRecord[]> {
+    const query = this.database
+      .select({
+        ride: rides,
+        payment: payments,
+        rating: ratings,
+        notificationSettings: users.notificationSettings,
+      })
+      .from(rides)
+      .innerJoin(payments, eq(payments.id, rides.paymentId))
+      .innerJoin(users, eq(users.id, rides.userId))
+      .leftJoin(ratings, eq(ratings.rideId, rides.id))
+      .where(condition)
+      .orderBy(desc(rides.bookedAt), desc(rides.id));
+    const rows = await (limit === undefined ? query : query.limit(limit));
+    return rows.flatMap(row =>
+      row.ride.itinerary ? [{ ...row, itinerary: row.ride.itinerary }] : []
+    );
+  }
+}
