@@ -1,0 +1,22 @@
+// The subscription list that the stand-ins share.
+
+import type { Unsubscribe } from '../../src/platform/types';
+
+export class ListenerSet<Value = void> {
+  private readonly listeners = new Set<(value: Value) => void>();
+
+  get size(): number {
+    return this.listeners.size;
+  }
+
+  addListener(listener: (value: Value) => void): Unsubscribe {
+    this.listeners.add(listener);
+    return () => {
+      this.listeners.delete(listener);
+    };
+  }
+
+  emitValue(value: Value): void {
+    [...this.listeners].forEach(listener => listener(value));
+  }
+}
