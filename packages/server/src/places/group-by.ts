@@ -1,10 +1,12 @@
 // Map.groupBy, which Node 20 lacks.
 
+export type NonEmptyArray<Item> = [Item, ...Item[]];
+
 export function groupBy<Item, Key>(
   items: Iterable<Item>,
   getKey: (item: Item) => Key
-): Map<Key, Item[]> {
-  const groups = new Map<Key, Item[]>();
+): Map<Key, NonEmptyArray<Item>> {
+  const groups = new Map<Key, NonEmptyArray<Item>>();
   for (const item of items) {
     const key = getKey(item);
     const group = groups.get(key);

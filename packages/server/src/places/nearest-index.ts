@@ -21,6 +21,6 @@ export class NearestIndex<Item extends Coordinate> {
   findNearest(coordinate: Coordinate, maxDistanceM = Infinity): Item | null {
     const { x, y } = this.projection.toPoint(coordinate);
     const index = this.tree?.neighbors(x, y, 1, maxDistanceM).at(0);
-    return index === undefined ? null : this.items[index];
+    return index === undefined ? null : (this.items[index] ?? null);
   }
 }

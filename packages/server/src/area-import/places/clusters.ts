@@ -1,17 +1,17 @@
 // Finds the map elements that describe the same place: equal key, short distance.
 import { measureDistanceM, type Coordinate } from '../../area/geometry.js';
 import { findCentroid } from '../../places/find-centroid.js';
-import { groupBy } from '../../places/group-by.js';
+import { groupBy, type NonEmptyArray } from '../../places/group-by.js';
 
 function splitByDistance<Item extends Coordinate>(
   items: Item[],
   maxGapM: number
-): Item[][] {
+): NonEmptyArray<Item>[] {
   const unassignedItems = new Set(items);
-  const clusters: Item[][] = [];
+  const clusters: NonEmptyArray<Item>[] = [];
   for (const seed of unassignedItems) {
     unassignedItems.delete(seed);
-    const cluster = [seed];
+    const cluster: NonEmptyArray<Item> = [seed];
     // The loop also visits the members that it appends.
     for (const member of cluster) {
       for (const item of unassignedItems) {
@@ -33,7 +33,7 @@ export function findClusters<Item extends Coordinate>(
   items: Item[],
   getKey: (item: Item) => string,
   maxGapM: number
-): Item[][] {
+): NonEmptyArray<Item>[] {
   return [...groupBy(items, getKey).values()].flatMap(group =>
     splitByDistance(group, maxGapM)
   );
@@ -41,7 +41,7 @@ export function findClusters<Item extends Coordinate>(
 
 /** Returns the member of `cluster` that is nearest to its centroid. */
 export function findCentralItem<Item extends Coordinate>(
-  cluster: Item[]
+  cluster: NonEmptyArray<Item>
 ): Item {
   const centroid = findCentroid(cluster);
   return cluster.reduce((nearest, item) =>

@@ -19,7 +19,7 @@ function createRule(
   type: PlaceCategory | 'station' | 'stop' | 'locality' | 'street',
   keywords = ''
 ): Rule {
-  const [key, values = ''] = pattern.split('=');
+  const [key = '', values = ''] = pattern.split('=');
   const isKind =
     type === 'station' ||
     type === 'stop' ||

@@ -25,7 +25,7 @@ export function normalizeHouseNumber(houseNumber: string): string {
 export function findHouseNumbers(text: string): HouseNumberMatch[] {
   const foldedText = foldText(text);
   return [...foldedText.matchAll(HOUSE_NUMBER_PATTERN)].map(match => ({
-    houseNumber: normalizeHouseNumber(match[1]),
+    houseNumber: normalizeHouseNumber(match[1] ?? ''),
     remainingText: `${foldedText.slice(0, match.index)} ${foldedText.slice(match.index + match[0].length)}`,
   }));
 }
@@ -42,7 +42,7 @@ export function getBaseNumber(houseNumber: string): string {
 export function expandRange(houseNumber: string): string[] {
   const match = RANGE_PATTERN.exec(houseNumber);
   if (!match) return [];
-  const [, firstDigits, firstLetter, lastDigits, lastLetter] = match;
+  const [, firstDigits, firstLetter = '', lastDigits, lastLetter = ''] = match;
   const first = Number(firstDigits);
   const last = Number(lastDigits || firstDigits);
   const members = new Set([first + firstLetter, last + lastLetter]);

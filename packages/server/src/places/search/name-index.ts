@@ -2,6 +2,7 @@
 import { COSTS } from './costs.js';
 import { listSpellings, splitWords } from './normalize-text.js';
 import {
+  NO_EDITS,
   TermDictionary,
   type EditLimits,
   type TermMatch,
@@ -41,12 +42,11 @@ export const TWO_EDIT_LENGTH = 8;
 const ONE_EDIT_LENGTH = 3;
 const MIN_FUZZY_PREFIX_LENGTH = 5;
 const MIN_INFIX_LENGTH = 4;
-const MAX_WORDS_PER_TERM = 12;
+const MAX_WORDS_PER_TERM = 6;
 
 /** Short texts and numbers resemble too many terms to be corrected. */
 function getEditLimits(text: string, maxEditCount: number): EditLimits {
-  if (text.length < ONE_EDIT_LENGTH || /\d/.test(text))
-    return { term: 0, prefix: 0 };
+  if (text.length < ONE_EDIT_LENGTH || /\d/.test(text)) return NO_EDITS;
   const term = Math.min(maxEditCount, text.length < TWO_EDIT_LENGTH ? 1 : 2);
   return { term, prefix: text.length < MIN_FUZZY_PREFIX_LENGTH ? 0 : term };
 }
@@ -86,45 +86,19 @@ function* listWordEndings(name: string): Generator<Term> {
   }
 }
 
-function createEntries<Document>(
-  document: Document,
-  terms: Iterable<Term>,
-  baseCost = 0
-): [string, Posting<Document>][] {
-  return Array.from(terms, ({ text, cost, nameLength }) => [
-    text,
-    { document, cost: baseCost + cost, nameLength },
-  ]);
-}
-
 export class NameIndex<Document extends SearchDocument> {
-  private readonly wordRuns: TermDictionary<Posting<Document>>;
-  private readonly wordEndings: TermDictionary<Posting<Document>>;
-  private readonly contexts: TermDictionary<string>;
+  private readonly wordRuns = new TermDictionary<Posting<Document>>();
+  private readonly wordEndings = new TermDictionary<Posting<Document>>();
+  private readonly contexts = new TermDictionary<string>();
 
   constructor(documents: Document[]) {
-    this.wordRuns = new TermDictionary(
-      documents.flatMap(document => [
-        ...createEntries(document, listWordRuns(document.name)),
-        ...document.keywords.flatMap(keyword =>
-          createEntries(document, listWordRuns(keyword), COSTS.keyword)
-        ),
-      ])
-    );
-    this.wordEndings = new TermDictionary(
-      documents.flatMap(document =>
-        createEntries(document, listWordEndings(document.name))
-      )
-    );
-    const contexts = new Set(documents.flatMap(document => document.context));
-    this.contexts = new TermDictionary(
-      [...contexts].flatMap(context =>
-        Array.from(listWordRuns(context), ({ text }): [string, string] => [
-          text,
-          context,
-        ])
-      )
-    );
+    for (const document of documents) this.addDocument(document);
+    for (const context of new Set(
+      documents.flatMap(document => document.context)
+    )) {
+      for (const { text } of listWordRuns(context))
+        this.contexts.addTerm(text, context);
+    }
   }
 
   /** Returns a lookup for one query, whose interpretations share most of their words. */
@@ -138,6 +112,24 @@ export class NameIndex<Document extends SearchDocument> {
     };
   }
 
+  private addDocument(document: Document): void {
+    for (const { text, cost, nameLength } of listWordRuns(document.name)) {
+      this.wordRuns.addTerm(text, { document, cost, nameLength });
+    }
+    for (const { text, cost, nameLength } of listWordEndings(document.name)) {
+      this.wordEndings.addTerm(text, { document, cost, nameLength });
+    }
+    for (const keyword of document.keywords) {
+      for (const { text, cost, nameLength } of listWordRuns(keyword)) {
+        this.wordRuns.addTerm(text, {
+          document,
+          cost: COSTS.keyword + cost,
+          nameLength,
+        });
+      }
+    }
+  }
+
   private findSpan(
     words: string[],
     maxEditCount: number
@@ -149,7 +141,7 @@ export class NameIndex<Document extends SearchDocument> {
         ...this.wordRuns.findMatches(text, getEditLimits(text, maxEditCount)),
         ...(text.length < MIN_INFIX_LENGTH
           ? []
-          : this.wordEndings.findExactMatches(text)),
+          : this.wordEndings.findMatches(text, NO_EDITS)),
       ]),
       contexts: texts.flatMap(text =>
         this.contexts.findMatches(text, getEditLimits(text, maxEditCount))

@@ -24,6 +24,8 @@ export interface WordMatch {
   coverage: number;
   /** An ignored word counts as a span. */
   spanCount: number;
+  /** The number of spans that end inside a word. */
+  prefixCount: number;
   hasContext: boolean;
   hasIgnoredWords: boolean;
 }
@@ -33,14 +35,17 @@ type Matches<Document> = Map<Document, WordMatch>;
 /** Below 1, to allow for rounding in a sum of fractions. */
 const FULL_COVERAGE = 0.999;
 
-/** Enough for a name in two parts, a street, a locality and a town. Bounds the work for a query. */
+// These bound the work for a query. Five spans are enough for a name in two
+// parts, a street, a locality and a town.
 const MAX_SPAN_COUNT = 5;
+const MAX_PREFIX_COUNT = 2;
 
 const EMPTY_MATCH: WordMatch = {
   cost: 0,
   editCount: 0,
   coverage: 0,
   spanCount: 0,
+  prefixCount: 0,
   hasContext: false,
   hasIgnoredWords: false,
 };
@@ -60,6 +65,7 @@ function getTermCost({ editCount, isPrefix }: TermMatch<unknown>): number {
   return editCount * COSTS.edit + (isPrefix ? COSTS.partialWord : 0);
 }
 
+/** `coverage` is the fraction of the name that `term` accounts for; 0 for context. */
 function appendTerm(
   match: WordMatch,
   term: TermMatch<unknown>,
@@ -68,11 +74,13 @@ function appendTerm(
 ): WordMatch {
   const spanCost = match.spanCount === 0 ? 0 : COSTS.extraSpan;
   return {
-    ...match,
     cost: match.cost + spanCost + getTermCost(term) + cost,
     editCount: match.editCount + term.editCount,
     coverage: match.coverage + coverage,
     spanCount: match.spanCount + 1,
+    prefixCount: match.prefixCount + (term.isPrefix ? 1 : 0),
+    hasContext: match.hasContext || coverage === 0,
+    hasIgnoredWords: match.hasIgnoredWords,
   };
 }
 
@@ -89,15 +97,20 @@ function ignoreWords(match: WordMatch, wordCount: number): WordMatch {
 function indexContexts(
   span: SpanMatches<unknown>
 ): Map<string, TermMatch<string>> {
-  const terms = span.contexts.toSorted(
-    (left, right) => getTermCost(right) - getTermCost(left)
-  );
-  return new Map(
-    terms.flatMap(term => term.values.map(context => [context, term]))
-  );
+  const termsByContext = new Map<string, TermMatch<string>>();
+  for (const term of span.contexts) {
+    for (const context of term.values) {
+      const other = termsByContext.get(context);
+      if (!other || getTermCost(term) < getTermCost(other))
+        termsByContext.set(context, term);
+    }
+  }
+  return termsByContext;
 }
 
 export class WordMatcher<Document extends SearchDocument> {
+  private readonly matchesByEnd: Matches<Document>[] = [];
+
   constructor(
     private readonly findSpan: FindSpan<Document>,
     private readonly words: string[],
@@ -106,14 +119,8 @@ export class WordMatcher<Document extends SearchDocument> {
 
   findMatches(): [Document, WordMatch][] {
     const { words, tolerance } = this;
-    // matchesByEnd[end] accounts for words.slice(0, end), and for some of the name.
-    const matchesByEnd = Array.from(
-      { length: words.length + 1 },
-      (): Matches<Document> => new Map()
-    );
-
     for (let start = 0; start < words.length; start++) {
-      const previousMatches = matchesByEnd[start];
+      const previousMatches = this.getMatches(start);
       const getInitialMatch = this.matchLeadingWords(start);
       if (previousMatches.size === 0 && !getInitialMatch) continue;
       const getPreviousMatch = (document: Document) =>
@@ -127,21 +134,26 @@ export class WordMatcher<Document extends SearchDocument> {
         // No term begins like these words, so none matches more of them.
         const isUnknown = span.names.length + span.contexts.length === 0;
         if (isUnknown && span.length >= TWO_EDIT_LENGTH) break;
-        this.appendNames(span, getPreviousMatch, matchesByEnd[end]);
-        this.appendContexts(span, previousMatches, matchesByEnd[end]);
+        this.appendNames(span, getPreviousMatch, this.getMatches(end));
+        this.appendContexts(span, previousMatches, this.getMatches(end));
       }
       if (!tolerance.canIgnoreWords) continue;
       for (const [document, match] of previousMatches) {
         this.keepCheaperMatch(
-          matchesByEnd[start + 1],
+          this.getMatches(start + 1),
           document,
           ignoreWords(match, 1)
         );
       }
     }
-    return [...matchesByEnd[words.length]].filter(
+    return [...this.getMatches(words.length)].filter(
       ([, match]) => !match.hasIgnoredWords || match.coverage >= FULL_COVERAGE
     );
+  }
+
+  /** Returns the matches that account for the first `end` words, and for some of the name. */
+  private getMatches(end: number): Matches<Document> {
+    return (this.matchesByEnd[end] ??= new Map());
   }
 
   /**
@@ -200,10 +212,7 @@ export class WordMatcher<Document extends SearchDocument> {
         const term = termsByContext.get(context);
         if (!term) continue;
         const match = appendTerm(previous, term, COSTS.context, 0);
-        this.keepCheaperMatch(matches, document, {
-          ...match,
-          hasContext: true,
-        });
+        this.keepCheaperMatch(matches, document, match);
       }
     }
   }
@@ -215,6 +224,7 @@ export class WordMatcher<Document extends SearchDocument> {
   ): void {
     if (
       match.spanCount > MAX_SPAN_COUNT ||
+      match.prefixCount > MAX_PREFIX_COUNT ||
       match.editCount > this.tolerance.maxEditCount
     )
       return;
