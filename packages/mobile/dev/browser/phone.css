@@ -1,0 +1,96 @@
+/* Makes a browser page look and measure like a phone's screen. */
+
+:root {
+  --inset-top: 50px;
+  --inset-bottom: 30px;
+  --status-bar-padding: 4px 28px 0 46px;
+  --status-bar-font-size: 16px;
+}
+
+/* A small phone has a low status bar and no home bar. */
+@media (max-height: 667px) {
+  :root {
+    --inset-top: 20px;
+    --inset-bottom: 0px;
+    --status-bar-padding: 0 8px;
+    --status-bar-font-size: 12px;
+  }
+
+  .home-bar {
+    display: none;
+  }
+}
+
+html,
+body,
+#root {
+  height: 100%;
+  margin: 0;
+  overflow: clip;
+}
+
+#root {
+  display: flex;
+  flex-direction: column;
+}
+
+* {
+  font-family: 'Inter Variable', sans-serif !important;
+  scrollbar-width: none;
+  text-rendering: geometricPrecision;
+  -webkit-font-smoothing: antialiased;
+}
+
+input,
+textarea {
+  /* On a phone, a field has neither an intrinsic width nor a focus ring. */
+  min-width: 0;
+  outline: none;
+}
+
+/* react-native-safe-area-context reads the insets from this hidden element. */
+body > div[style*='safe-area-inset-top'] {
+  padding: var(--inset-top) 0 var(--inset-bottom) !important;
+}
+
+.status-bar,
+.home-bar {
+  position: fixed;
+  z-index: 10000;
+  color: #fff;
+  /* Dark on a light screen and light on a dark one. */
+  mix-blend-mode: difference;
+  pointer-events: none;
+}
+
+.status-bar {
+  inset: 0 0 auto;
+  box-sizing: border-box;
+  display: flex;
+  align-items: center;
+  justify-content: space-between;
+  height: var(--inset-top);
+  padding: var(--status-bar-padding);
+  font-size: var(--status-bar-font-size);
+  font-weight: 600;
+}
+
+/* Generated content, so that a test's text query never finds the clock. */
+.status-bar::before {
+  content: attr(data-time);
+}
+
+.status-bar span {
+  display: flex;
+  align-items: center;
+  gap: 5px;
+}
+
+.home-bar {
+  bottom: 8px;
+  left: calc(50% - 67px);
+  width: 134px;
+  height: 5px;
+  border-radius: 3px;
+  background: currentColor;
+}

@@ -1,0 +1,15 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1" />
+    <link rel="icon" href="data:," />
+    <title>Ortolo state gallery</title>
+  </head>
+  <body>
+    <div id="root"></div>
+    <script type="module">
+      import '../gallery/main.ts';
+    </script>
+  </body>
+</html>
