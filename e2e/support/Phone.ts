@@ -1,0 +1,124 @@
+// Starts the app in the preview, and operates the simulated phone around it.
+
+import type { JSHandle, Page } from '@playwright/test';
+
+import type { PreviewPhone } from '../../packages/mobile/dev/preview/PreviewPhone';
+import type { Coordinate } from '../../packages/mobile/src/platform/map';
+import type { PermissionStatus } from '../../packages/mobile/src/platform/types';
+import { STORAGE_FORMAT_VERSION } from '../../packages/mobile/src/stores/persistedStore';
+import type { Rider } from './Rider';
+
+export interface OpenAppOptions {
+  /** Starts signed in; without it, as a fresh installation. */
+  rider?: Rider;
+  /** The answer to an earlier prompt; default `granted` with a rider. */
+  locationPermission?: PermissionStatus;
+}
+
+function serializeStore(state: object): string {
+  return JSON.stringify({ state, version: STORAGE_FORMAT_VERSION });
+}
+
+export class Phone {
+  constructor(private readonly page: Page) {}
+
+  async openApp({
+    rider,
+    locationPermission = rider ? 'granted' : 'undetermined',
+  }: OpenAppOptions = {}): Promise<void> {
+    const items = {
+      'preview.phoneSettings': JSON.stringify({
+        locationPermission:
+          locationPermission === 'denied' ? 'denied' : 'granted',
+        notificationPermission: rider ? 'granted' : 'undetermined',
+      }),
+      ...(locationPermission !== 'undetermined' && {
+        'storage.location': serializeStore({ permission: locationPermission }),
+      }),
+      ...(rider && {
+        'storage.session': serializeStore({
+          status: 'signedIn',
+          userId: rider.session.user.id,
+        }),
+        'secureStorage.sessionToken': rider.session.token,
+      }),
+    };
+    // Only the first load is seeded, so that a reload is a cold start.
+    await this.page.addInitScript(initialItems => {
+      if (localStorage.length === 0) {
+        Object.assign(localStorage, initialItems);
+      }
+    }, items);
+    await this.page.goto('/');
+    await this.waitForPhone();
+  }
+
+  /** A cold start that keeps the storage and the phone's settings. */
+  async restartApp(): Promise<void> {
+    await this.page.reload();
+    await this.waitForPhone();
+  }
+
+  async setOffline(isOffline: boolean): Promise<void> {
+    const phone = await this.waitForPhone();
+    await phone.evaluate(
+      ({ network }, isConnected) => network.setConnected(isConnected),
+      !isOffline
+    );
+  }
+
+  async setLocation({ lat, lng }: Coordinate): Promise<void> {
+    const phone = await this.waitForPhone();
+    await phone.evaluate(
+      ({ geolocation }, position) => geolocation.setPosition(position),
+      { lat, lng }
+    );
+  }
+
+  /** Also the answer to the next prompt. */
+  async setLocationPermission(permission: 'granted' | 'denied'): Promise<void> {
+    const phone = await this.waitForPhone();
+    await phone.evaluate(
+      ({ geolocation }, value) => geolocation.setPermission(value),
+      permission
+    );
+  }
+
+  async setNotificationPermission(permission: PermissionStatus): Promise<void> {
+    const phone = await this.waitForPhone();
+    await phone.evaluate(
+      ({ notifications }, value) => notifications.setPermission(value),
+      permission
+    );
+  }
+
+  /** Walks to the pickup stop, or after the drop-off to the destination. */
+  async startWalking(): Promise<void> {
+    const phone = await this.waitForPhone();
+    await phone.evaluate(previewPhone => previewPhone.startWalking());
+  }
+
+  /** The notifications on display, oldest first. */
+  async listNotifications() {
+    const phone = await this.waitForPhone();
+    return phone.evaluate(({ notifications }) => notifications.displayed);
+  }
+
+  async listScheduledNotifications() {
+    const phone = await this.waitForPhone();
+    return phone.evaluate(({ notifications }) => notifications.scheduled);
+  }
+
+  async pressNotification(id: string): Promise<void> {
+    const phone = await this.waitForPhone();
+    await phone.evaluate(
+      ({ notifications }, value) => notifications.pressNotification(value),
+      id
+    );
+  }
+
+  private async waitForPhone() {
+    const handle = await this.page.waitForFunction(() => window.previewPhone);
+    return handle as JSHandle<PreviewPhone>;
+  }
+}

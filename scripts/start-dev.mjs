@@ -1,0 +1,116 @@
+// `npm run dev`: starts the server with its stand-ins, Metro and the preview.
+
+import path from 'node:path';
+import { setTimeout } from 'node:timers/promises';
+import concurrently from 'concurrently';
+import getPort from 'get-port';
+
+import {
+  DATABASE_URL,
+  findServerProblem,
+  REPOSITORY_ROOT,
+  SERVER_DIRECTORY,
+} from './server-prerequisites.mjs';
+
+const MOBILE_DIRECTORY = path.join(REPOSITORY_ROOT, 'packages/mobile');
+
+/** @param {string} message */
+function exitWithMessage(message) {
+  console.error(message);
+  process.exit(1);
+}
+
+/**
+ * Phones and the docs rely on these ports, so a taken one is an error.
+ * @param {string} variableName
+ * @param {number} defaultPort
+ */
+async function requirePort(variableName, defaultPort) {
+  const port = Number(process.env[variableName] || defaultPort);
+  if (!Number.isInteger(port) || port < 1 || port > 65535) {
+    exitWithMessage(`${variableName} must be a port number from 1 to 65535.`);
+  }
+  if ((await getPort({ port })) !== port) {
+    exitWithMessage(
+      `Port ${port} is in use. Stop the process that uses it, or set ${variableName}.`
+    );
+  }
+  return port;
+}
+
+/** @param {string} url */
+async function waitUntilReachable(url) {
+  while (
+    !(await fetch(url).then(
+      ({ ok }) => ok,
+      () => false
+    ))
+  ) {
+    await setTimeout(250);
+  }
+}
+
+const areaDirectory = path.resolve(
+  REPOSITORY_ROOT,
+  process.env.AREA_DIRECTORY || 'areas/demo'
+);
+const problem = await findServerProblem(areaDirectory);
+if (problem) {
+  exitWithMessage(problem);
+}
+
+const apiPort = await requirePort('PORT', 3000);
+const consolePort = await requirePort('DEV_CONSOLE_PORT', 3001);
+const previewPort = await getPort({
+  port: Number(process.env.PREVIEW_PORT || 5173),
+});
+const metroPort = await getPort({
+  port: Number(process.env.RCT_METRO_PORT || 8081),
+});
+const env = {
+  DATABASE_URL,
+  AREA_DIRECTORY: areaDirectory,
+  PORT: apiPort,
+  DEV_CONSOLE_PORT: consolePort,
+  PREVIEW_PORT: previewPort,
+};
+
+const { result } = concurrently(
+  [
+    {
+      name: 'server',
+      command: 'npm run --silent dev',
+      cwd: SERVER_DIRECTORY,
+      env,
+    },
+    {
+      name: 'metro',
+      command: `npm run --silent start -- --port ${metroPort} --no-interactive`,
+      cwd: MOBILE_DIRECTORY,
+      env,
+    },
+    {
+      name: 'preview',
+      command: 'npm run --silent preview -- --logLevel warn',
+      cwd: MOBILE_DIRECTORY,
+      env,
+    },
+  ],
+  { prefixColors: ['auto'], killOthersOn: ['failure'] }
+);
+result.then(
+  () => process.exit(0),
+  () => process.exit(1)
+);
+
+await waitUntilReachable(`http://127.0.0.1:${consolePort}/test-login`);
+await waitUntilReachable(`http://127.0.0.1:${previewPort}`);
+console.log(`
+Ortolo is running. Press Ctrl-C to stop.
+
+  App preview    http://127.0.0.1:${previewPort}
+  State gallery  http://127.0.0.1:${previewPort}/gallery.html
+  Dev console    http://127.0.0.1:${consolePort}
+  API            http://127.0.0.1:${apiPort}
+  Metro          http://127.0.0.1:${metroPort}
+`);
