@@ -4,7 +4,6 @@ import {
   AREA_FORMAT_VERSION,
   type AreaManifest,
 } from '../area/area-directory.js';
-import { PathSearch } from '../routing/graph/path-search.js';
 import { TravelNetwork } from '../routing/graph/travel-network.js';
 import { WALKING_PROFILE } from '../routing/graph/travel-profiles.js';
 import { extractBasemap } from './basemap/extract-basemap.js';
@@ -42,14 +41,12 @@ export async function importArea(
 
   reportProgress('Building the street graph');
   const streets = extractStreets(dataset, boundary);
-  const walkingSearch = new PathSearch(
-    new TravelNetwork(streets.graph, WALKING_PROFILE)
-  );
+  const walkingNetwork = new TravelNetwork(streets.graph, WALKING_PROFILE);
 
   reportProgress(operatorStops ? 'Checking stops.csv' : 'Generating stops');
   const stops = operatorStops
-    ? filterOperatorStops(operatorStops, walkingSearch.network, context)
-    : generateStops({ dataset, boundary, streets, places, walkingSearch });
+    ? filterOperatorStops(operatorStops, walkingNetwork, context)
+    : generateStops({ dataset, boundary, streets, places, walkingNetwork });
   if (stops.length === 0) {
     throw new InputError(
       'boundary.geojson',
@@ -57,7 +54,7 @@ export async function importArea(
     );
   }
   const addresses = places.filter(place => place.kind === 'address');
-  const stopCoverage = measureStopCoverage(walkingSearch, stops, addresses);
+  const stopCoverage = measureStopCoverage(walkingNetwork, stops, addresses);
 
   reportProgress('Extracting the base map');
   const basemap = extractBasemap(dataset, context);

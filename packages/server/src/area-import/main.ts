@@ -34,13 +34,15 @@ async function runImport(
   console.log(`\n${formatSummary(summary)}`);
 }
 
-const directories = process.argv.slice(2).map(resolveArgumentPath);
-if (directories.length !== 2) {
+const [inputDirectory, outputDirectory, ...extraArguments] = process.argv
+  .slice(2)
+  .map(resolveArgumentPath);
+if (!inputDirectory || !outputDirectory || extraArguments.length > 0) {
   console.error(USAGE);
   process.exit(2);
 }
 try {
-  await runImport(directories[0], directories[1]);
+  await runImport(inputDirectory, outputDirectory);
 } catch (error) {
   // File system errors name their path and cause, too.
   const isOperatorFault =

@@ -3,7 +3,7 @@ import { Injectable } from '@nestjs/common';
 import { AreaService } from '../area/area.service.js';
 import type { Coordinate } from '../area/geometry.js';
 import type { MobilityNeeds } from '../common/mobility-needs.js';
-import { PathSearch, TargetSet } from './graph/path-search.js';
+import { findPath, findPaths, TargetSet } from './graph/path-search.js';
 import {
   encodePolyline,
   reversePath,
@@ -39,7 +39,7 @@ export interface DrivingRoute {
 }
 
 interface WalkingMode {
-  search: PathSearch;
+  network: TravelNetwork;
   stopTargets: TargetSet<ItemSnap<VirtualStop>>;
 }
 
@@ -54,7 +54,7 @@ export class RoutingService {
   private readonly graph: StreetGraph;
   private readonly defaultMode: WalkingMode;
   private readonly stepFreeMode: WalkingMode;
-  private drivingSearch?: PathSearch;
+  private drivingNetwork?: TravelNetwork;
 
   constructor(areaService: AreaService) {
     this.stops = areaService.readFile('stops.json');
@@ -71,7 +71,11 @@ export class RoutingService {
     to: Coordinate,
     options: WalkingOptions
   ): WalkingRoute | null {
-    const path = findPathBetween(this.getWalkingMode(options).search, from, to);
+    const path = findPathBetween(
+      this.getWalkingMode(options).network,
+      from,
+      to
+    );
     return path && this.buildWalkingRoute(path, options);
   }
 
@@ -81,11 +85,10 @@ export class RoutingService {
     direction: 'to_stop' | 'from_stop',
     options: WalkingOptions
   ): StopCandidate[] {
-    const { search, stopTargets } = this.getWalkingMode(options);
-    const source = search.network.snapCoordinate(coordinate);
+    const { network, stopTargets } = this.getWalkingMode(options);
+    const source = network.snapCoordinate(coordinate);
     if (!source) return [];
-    return search
-      .findPaths(source, stopTargets, MAX_STOP_WALK_M)
+    return findPaths(source, stopTargets, MAX_STOP_WALK_M)
       .slice(0, MAX_STOP_CANDIDATES)
       .map(path => ({
         stop: path.target.item,
@@ -99,10 +102,10 @@ export class RoutingService {
   /** Returns the fastest route between the streets nearest to `from` and `to`. */
   findDrivingRoute(from: Coordinate, to: Coordinate): DrivingRoute | null {
     // Built on first use: in production, dispatch plans the vehicles' routes.
-    this.drivingSearch ??= this.createSearch(DRIVING_PROFILE);
-    const path = findPathBetween(this.drivingSearch, from, to);
+    this.drivingNetwork ??= new TravelNetwork(this.graph, DRIVING_PROFILE);
+    const path = findPathBetween(this.drivingNetwork, from, to);
     if (!path) return null;
-    const shape = traceStreetShape(this.graph, path);
+    const shape = traceStreetShape(path);
     return {
       coordinates: shape.map(point =>
         this.graph.projection.toCoordinate(point)
@@ -113,14 +116,12 @@ export class RoutingService {
     };
   }
 
-  private createSearch(profile: TravelProfile): PathSearch {
-    return new PathSearch(new TravelNetwork(this.graph, profile));
-  }
-
   private createWalkingMode(profile: TravelProfile): WalkingMode {
-    const search = this.createSearch(profile);
-    const targets = search.network.snapItems(this.stops);
-    return { search, stopTargets: new TargetSet(targets) };
+    const network = new TravelNetwork(this.graph, profile);
+    return {
+      network,
+      stopTargets: new TargetSet(network.snapItems(this.stops)),
+    };
   }
 
   private getWalkingMode({ stepFree }: WalkingOptions): WalkingMode {
@@ -135,7 +136,7 @@ export class RoutingService {
       measurePlanarDistance(path.source.location, path.target.location) <=
       DIRECT_WALK_DISTANCE_M;
     const walkedPath = isDirect ? { ...path, legs: [] } : path;
-    const shape = traceDoorToDoorShape(this.graph, walkedPath);
+    const shape = traceDoorToDoorShape(walkedPath);
     const distanceM = Math.round(getShapeLength(shape));
     return {
       polyline: encodePolyline(this.graph, shape),
@@ -147,11 +148,11 @@ export class RoutingService {
 }
 
 function findPathBetween(
-  search: PathSearch,
+  network: TravelNetwork,
   from: Coordinate,
   to: Coordinate
 ): Path | null {
-  const source = search.network.snapCoordinate(from);
-  const target = search.network.snapCoordinate(to);
-  return source && target && search.findPath(source, target);
+  const source = network.snapCoordinate(from);
+  const target = network.snapCoordinate(to);
+  return source && target && findPath(source, target);
 }

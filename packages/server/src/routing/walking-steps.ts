@@ -60,12 +60,12 @@ function listSections(graph: StreetGraph, path: Path, shape: Shape): Section[] {
   let offsetM = path.source.distanceM;
   for (const leg of path.legs) {
     if (leg.startM === leg.endM) continue;
-    const { name, isStairs, startVertex, endVertex } = graph.edges[leg.edgeId];
+    const { name, isStairs, startVertex, endVertex } = leg.edge.record;
     const startM = offsetM;
     offsetM += Math.abs(leg.endM - leg.startM);
     const section = { streetName: name, isStairs, startM, endM: offsetM };
     const entryVertex = leg.startM < leg.endM ? startVertex : endVertex;
-    const isJunction = graph.outgoingArcs[entryVertex].length > 2;
+    const isJunction = graph.getEdgesAt(entryVertex).length > 2;
     const previous = sections.at(-1);
     if (
       previous?.streetName === name &&
@@ -85,11 +85,12 @@ function listSections(graph: StreetGraph, path: Path, shape: Shape): Section[] {
 /** Returns null if `section` only continues the current instruction. */
 function chooseManeuver(
   shape: Shape,
-  previous: Section,
+  previous: Section | undefined,
   section: Section,
   currentStreetName: string | null
 ): Maneuver | null {
-  if (section.isStairs) return previous.isStairs ? null : 'stairs';
+  if (section.isStairs) return previous?.isStairs ? null : 'stairs';
+  if (!previous) return null;
   const turnDegrees = measureTurnBetween(shape, previous, section);
   const maneuver = classifyTurn(turnDegrees);
   if (previous.isStairs) return maneuver;
@@ -108,23 +109,21 @@ function listInstructions(shape: Shape, allSections: Section[]): Instruction[] {
   const streetName = (sections.at(0) ?? allSections.at(0))?.streetName ?? null;
   let current: Instruction = { maneuver: 'depart', streetName, startM: 0 };
   const instructions = [current];
-  sections.forEach((section, index) => {
-    const initialManeuver = section.isStairs ? 'stairs' : null;
-    const maneuver =
-      index === 0
-        ? initialManeuver
-        : chooseManeuver(
-            shape,
-            sections[index - 1],
-            section,
-            current.streetName
-          );
+  let previous: Section | undefined;
+  for (const section of sections) {
+    const maneuver = chooseManeuver(
+      shape,
+      previous,
+      section,
+      current.streetName
+    );
     if (maneuver) {
       const { streetName, startM } = section;
       current = { maneuver, streetName, startM };
       instructions.push(current);
     }
-  });
+    previous = section;
+  }
   const lengthM = getShapeLength(shape);
   return [
     ...instructions,

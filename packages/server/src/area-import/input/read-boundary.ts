@@ -1,31 +1,31 @@
 // Reads boundary.geojson as one MultiPolygon.
+import { isDeepStrictEqual } from 'node:util';
 import type { MultiPolygon, Position } from 'geojson';
 import { z } from 'zod';
 import { InputError } from './input-error.js';
 import { readValidatedFile } from './read-text-file.js';
 
-const RANGE_MESSAGE =
-  'must be [longitude, latitude] in WGS 84 degrees (EPSG:4326)';
+type Position2d = [lng: number, lat: number];
 
+// A third number is an altitude.
 const positionSchema = z
-  .array(z.number())
-  .min(2)
-  .transform(([lng, lat]): Position => [lng, lat]);
+  .tuple([z.number(), z.number()], z.number())
+  .transform(([lng, lat]): Position2d => [lng, lat]);
 
-function closeRing(ring: Position[]): Position[] {
-  const [first, last] = [ring[0], ring[ring.length - 1]];
-  return first[0] === last[0] && first[1] === last[1] ? ring : [...ring, first];
+function closeRing(ring: Position2d[]): Position2d[] {
+  const isClosed = isDeepStrictEqual(ring.at(0), ring.at(-1));
+  return isClosed ? ring : [...ring, ...ring.slice(0, 1)];
 }
 
 const ringSchema = z
   .array(positionSchema)
-  .min(3)
   .refine(
     ring =>
       ring.every(([lng, lat]) => Math.abs(lng) <= 180 && Math.abs(lat) <= 90),
-    `positions ${RANGE_MESSAGE}`
+    'positions must be [longitude, latitude] in WGS 84 degrees (EPSG:4326)'
   )
-  .transform(closeRing);
+  .transform(closeRing)
+  .refine(ring => ring.length >= 4, 'a ring needs at least three corners');
 
 const polygonSchema = z.array(ringSchema).min(1);
 

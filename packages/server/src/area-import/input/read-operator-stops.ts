@@ -75,8 +75,8 @@ function parseStop(columnNames: string[], cells: string[]): VirtualStop {
       `the row has ${cells.length} values for ${columnNames.length} columns; quote values that contain the delimiter`
     );
   }
-  const [id, name, lat, lng] = COLUMNS.map(
-    column => cells.at(columnNames.indexOf(column)) ?? ''
+  const [id, name, lat = '', lng = ''] = COLUMNS.map(
+    column => cells[columnNames.indexOf(column)]
   );
   if (!id || !name) throw new Error(`${id ? 'stop_name' : 'stop_id'} is empty`);
   return {

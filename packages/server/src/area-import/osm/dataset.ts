@@ -1,6 +1,4 @@
 // Resolves OpenStreetMap elements to tagged points, lines and polygons.
-import type { MultiPolygon } from 'geojson';
-import type { Coordinate } from '../../area/geometry.js';
 import type { SkipLog } from '../skip-log.js';
 import type {
   OsmElement,
@@ -10,9 +8,9 @@ import type {
   OsmWay,
 } from './elements.js';
 import {
-  assembleMultiPolygon,
-  findCenter,
+  assemblePolygon,
   isClosedRing,
+  type PolygonShape,
   type RingLines,
 } from './polygons.js';
 
@@ -27,12 +25,10 @@ export interface OsmLine {
   nodes: OsmNode[];
 }
 
-export interface OsmPolygon {
+export interface OsmPolygon extends PolygonShape {
   type: 'way' | 'relation';
   id: number;
   tags: OsmTags;
-  geometry: MultiPolygon;
-  center: Coordinate;
 }
 
 /**
@@ -70,8 +66,8 @@ function createPolygon(
   { type, id, tags = {} }: OsmWay | OsmRelation,
   lines: RingLines
 ): OsmPolygon | null {
-  const geometry = assembleMultiPolygon(lines);
-  return geometry && { type, id, tags, geometry, center: findCenter(geometry) };
+  const shape = assemblePolygon(lines);
+  return shape && { type, id, tags, ...shape };
 }
 
 /** `elements` may come in any order. A repeated id counts once. */

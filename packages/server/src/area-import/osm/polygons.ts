@@ -5,6 +5,7 @@ import {
   toPosition,
   type Coordinate,
 } from '../../area/geometry.js';
+import { getElement } from '../../common/get-element.js';
 import type { OsmNode } from './elements.js';
 
 export interface RingLines {
@@ -12,93 +13,102 @@ export interface RingLines {
   inner: OsmNode[][];
 }
 
+export interface PolygonShape {
+  geometry: MultiPolygon;
+  /** The centroid of the largest outer ring. */
+  center: Coordinate;
+}
+
+interface Ring {
+  nodes: OsmNode[];
+  /** In square degrees, positive if the nodes run counterclockwise. */
+  signedArea: number;
+  centroid: Coordinate;
+}
+
 export function isClosedRing(nodes: OsmNode[]): boolean {
   return nodes.length >= 4 && nodes[0] === nodes.at(-1);
 }
 
+/** Applies the shoelace formula. */
+function measureRing(nodes: OsmNode[]): Ring {
+  // Offsets from the first node keep the precision of small rings.
+  const origin = getElement(nodes, 0);
+  let start = { x: 0, y: 0 };
+  let doubleArea = 0;
+  let lngMoment = 0;
+  let latMoment = 0;
+  for (const node of nodes) {
+    const end = { x: node.lng - origin.lng, y: node.lat - origin.lat };
+    const crossProduct = start.x * end.y - end.x * start.y;
+    doubleArea += crossProduct;
+    lngMoment += (start.x + end.x) * crossProduct;
+    latMoment += (start.y + end.y) * crossProduct;
+    start = end;
+  }
+  const divisor = 3 * doubleArea || 1;
+  const centroid = {
+    lat: origin.lat + latMoment / divisor,
+    lng: origin.lng + lngMoment / divisor,
+  };
+  return { nodes, signedArea: doubleArea / 2, centroid };
+}
+
 /** Joins `lines` at shared end nodes, and drops chains that stay open. */
-function joinRings(lines: OsmNode[][]): OsmNode[][] {
+function joinRings(lines: OsmNode[][]): Ring[] {
   const remainingLines = [...lines];
-  const rings: OsmNode[][] = [];
+  const rings: Ring[] = [];
   for (let chain = remainingLines.pop(); chain; chain = remainingLines.pop()) {
     while (!isClosedRing(chain)) {
-      const endNode = chain.at(-1);
-      const nextIndex = remainingLines.findIndex(
+      const endNode: OsmNode | undefined = chain.at(-1);
+      const nextLine: OsmNode[] | undefined = remainingLines.find(
         line => line[0] === endNode || line.at(-1) === endNode
       );
-      if (nextIndex < 0) break;
-      const [line] = remainingLines.splice(nextIndex, 1);
-      const orientedLine = line[0] === endNode ? line : line.toReversed();
+      if (!nextLine) break;
+      remainingLines.splice(remainingLines.indexOf(nextLine), 1);
+      const orientedLine =
+        nextLine[0] === endNode ? nextLine : nextLine.toReversed();
       chain = chain.concat(orientedLine.slice(1));
     }
-    if (isClosedRing(chain)) rings.push(chain);
+    if (isClosedRing(chain)) rings.push(measureRing(chain));
   }
   return rings;
 }
 
-/** Returns a ring's area in square degrees (positive if counterclockwise) and centroid. */
-function measureRing(ring: Position[]): { area: number; centroid: Coordinate } {
-  // Offsets from the first position keep the precision of small rings.
-  const [originLng, originLat] = ring[0];
-  let doubleArea = 0;
-  let lngMoment = 0;
-  let latMoment = 0;
-  for (let index = 1; index < ring.length; index++) {
-    const startX = ring[index - 1][0] - originLng;
-    const startY = ring[index - 1][1] - originLat;
-    const endX = ring[index][0] - originLng;
-    const endY = ring[index][1] - originLat;
-    const crossProduct = startX * endY - endX * startY;
-    doubleArea += crossProduct;
-    lngMoment += (startX + endX) * crossProduct;
-    latMoment += (startY + endY) * crossProduct;
-  }
-  const divisor = 3 * doubleArea || 1;
-  return {
-    area: doubleArea / 2,
-    centroid: {
-      lat: originLat + latMoment / divisor,
-      lng: originLng + lngMoment / divisor,
-    },
-  };
-}
-
-function measureRingSize(ring: Position[]): number {
-  return Math.abs(measureRing(ring).area);
-}
-
 /** GeoJSON winds outer rings counterclockwise and holes clockwise. */
-function orientRing(nodes: OsmNode[], role: keyof RingLines): Position[] {
-  const ring = nodes.map(toPosition);
-  const isCounterclockwise = measureRing(ring).area > 0;
-  return isCounterclockwise === (role === 'outer') ? ring : ring.reverse();
+function orientRing(
+  { nodes, signedArea }: Ring,
+  role: keyof RingLines
+): Position[] {
+  const positions = nodes.map(toPosition);
+  const isCounterclockwise = signedArea > 0;
+  return isCounterclockwise === (role === 'outer')
+    ? positions
+    : positions.reverse();
 }
 
 /** Returns null if no outer ring closes. */
-export function assembleMultiPolygon(lines: RingLines): MultiPolygon | null {
+export function assemblePolygon(lines: RingLines): PolygonShape | null {
   // Smallest first: a hole belongs to the innermost ring around it.
-  const polygons = joinRings(lines.outer)
-    .map(nodes => [orientRing(nodes, 'outer')])
-    .sort(([left], [right]) => measureRingSize(left) - measureRingSize(right));
+  const outerRings = joinRings(lines.outer).sort(
+    (left, right) => Math.abs(left.signedArea) - Math.abs(right.signedArea)
+  );
+  const largestRing = outerRings.at(-1);
+  if (!largestRing) return null;
+  const polygons = outerRings.map(ring => [orientRing(ring, 'outer')]);
   for (const hole of joinRings(lines.inner)) {
-    const polygon = polygons.find(([outerRing]) =>
-      hole.every(node =>
-        isInsidePolygon(node, { type: 'Polygon', coordinates: [outerRing] })
+    const polygon = polygons.find(rings =>
+      hole.nodes.every(node =>
+        isInsidePolygon(node, {
+          type: 'Polygon',
+          coordinates: rings.slice(0, 1),
+        })
       )
     );
     polygon?.push(orientRing(hole, 'inner'));
   }
-  return polygons.length > 0
-    ? { type: 'MultiPolygon', coordinates: polygons }
-    : null;
-}
-
-/** Returns the centroid of the largest outer ring. */
-export function findCenter({ coordinates }: MultiPolygon): Coordinate {
-  const [outerRing] = coordinates.reduce((largest, polygon) =>
-    measureRingSize(polygon[0]) > measureRingSize(largest[0])
-      ? polygon
-      : largest
-  );
-  return measureRing(outerRing).centroid;
+  return {
+    geometry: { type: 'MultiPolygon', coordinates: polygons },
+    center: largestRing.centroid,
+  };
 }

@@ -2,7 +2,7 @@
 import { createHash } from 'node:crypto';
 import type { MultiPolygon } from 'geojson';
 import type { PlaceRecord } from '../../places/place.js';
-import type { PathSearch } from '../../routing/graph/path-search.js';
+import type { TravelNetwork } from '../../routing/graph/travel-network.js';
 import type { VirtualStop } from '../../routing/routing.dto.js';
 import type { OsmDataset } from '../osm/dataset.js';
 import type { Streets } from '../streets/extract-streets.js';
@@ -19,7 +19,7 @@ export interface StopGenerationInput {
   boundary: MultiPolygon;
   streets: Streets;
   places: PlaceRecord[];
-  walkingSearch: PathSearch;
+  walkingNetwork: TravelNetwork;
 }
 
 /** Derived from the name, so that a stop keeps its id in the next import. */
@@ -32,11 +32,11 @@ export function generateStops({
   boundary,
   streets,
   places,
-  walkingSearch,
+  walkingNetwork,
 }: StopGenerationInput): VirtualStop[] {
   const kerbside = new Kerbside(streets, boundary);
   const cornerSites = listCornerSites(streets, kerbside);
-  const sites = selectStopSites(walkingSearch, {
+  const sites = selectStopSites(walkingNetwork, {
     busStopSites: listBusStopSites(dataset, kerbside),
     otherSites: [...cornerSites, ...listPlaceSites(places, kerbside)],
     addresses: places.filter(place => place.kind === 'address'),

@@ -11,7 +11,10 @@ import {
   type ShapeMatch,
 } from '../../routing/graph/shape-index.js';
 import { getPointAt } from '../../routing/graph/shape.js';
-import type { StreetGraph } from '../../routing/graph/street-graph.js';
+import type {
+  StreetEdge,
+  StreetGraph,
+} from '../../routing/graph/street-graph.js';
 import { TravelNetwork } from '../../routing/graph/travel-network.js';
 import {
   DRIVING_PROFILE,
@@ -32,40 +35,37 @@ const MAX_FOOTWAY_DISTANCE_M = 15;
 
 export class Kerbside {
   private readonly graph: StreetGraph;
-  private readonly stoppingEdgeIds: Set<number>;
-  private readonly stoppingEdges: ShapeIndex;
-  private readonly hazards: ShapeIndex;
+  private readonly stoppingEdges: Set<StreetEdge>;
+  private readonly stoppingEdgeIndex: ShapeIndex<StreetEdge>;
+  private readonly hazards: ShapeIndex<StreetEdge>;
   private readonly stepFreeNetwork: TravelNetwork;
 
   constructor(
-    { graph, edgeTags }: Streets,
+    { graph, getTags }: Streets,
     private readonly boundary: MultiPolygon
   ) {
     this.graph = graph;
-    const { connectedEdgeIds } = new TravelNetwork(graph, DRIVING_PROFILE);
-    this.stoppingEdgeIds = new Set(
-      [...connectedEdgeIds].filter(
-        edgeId =>
-          allowsStopping(edgeTags[edgeId]) &&
-          graph.edgeLengthsM[edgeId] >= MIN_EDGE_LENGTH_M
+    const { connectedEdges } = new TravelNetwork(graph, DRIVING_PROFILE);
+    this.stoppingEdges = new Set(
+      connectedEdges.filter(
+        edge =>
+          allowsStopping(getTags(edge)) && edge.lengthM >= MIN_EDGE_LENGTH_M
       )
     );
-    this.stoppingEdges = new ShapeIndex(graph.shapes, edgeId =>
-      this.stoppingEdgeIds.has(edgeId)
-    );
-    this.hazards = new ShapeIndex(graph.shapes, edgeId =>
-      isNoStoppingRoad(edgeTags[edgeId])
+    this.stoppingEdgeIndex = new ShapeIndex([...this.stoppingEdges]);
+    this.hazards = new ShapeIndex(
+      graph.edges.filter(edge => isNoStoppingRoad(getTags(edge)))
     );
     this.stepFreeNetwork = new TravelNetwork(graph, STEP_FREE_PROFILE);
   }
 
-  /** Returns the position near `offsetM` of an edge, or null if no vehicle can stop there. */
-  getPosition(edgeId: number, offsetM: number): StopPosition | null {
-    if (!this.stoppingEdgeIds.has(edgeId)) return null;
-    const lengthM = this.graph.edgeLengthsM[edgeId];
+  /** Returns the position near `offsetM` of `edge`, or null if no vehicle can stop there. */
+  getPosition(edge: StreetEdge, offsetM: number): StopPosition | null {
+    if (!this.stoppingEdges.has(edge)) return null;
+    const { shape, lengthM } = edge;
     const clearanceM = Math.min(JUNCTION_CLEARANCE_M, lengthM / 2);
     const point = getPointAt(
-      this.graph.shapes[edgeId],
+      shape,
       Math.max(clearanceM, Math.min(lengthM - clearanceM, offsetM))
     );
     const coordinate = roundCoordinate(
@@ -75,9 +75,7 @@ export class Kerbside {
       !this.hazards.findNearest(point, HAZARD_CLEARANCE_M) &&
       this.stepFreeNetwork.snapCoordinate(coordinate, MAX_FOOTWAY_DISTANCE_M) &&
       isInsidePolygon(coordinate, this.boundary);
-    return isSuitable
-      ? { ...coordinate, streetName: this.graph.edges[edgeId].name }
-      : null;
+    return isSuitable ? { ...coordinate, streetName: edge.record.name } : null;
   }
 
   /** Returns the position nearest to `coordinate`, on a street within `maxDistanceM`. */
@@ -85,9 +83,9 @@ export class Kerbside {
     coordinate: Coordinate,
     maxDistanceM: number
   ): StopPosition | null {
-    const getMatchPosition = ({ shapeId, point }: ShapeMatch) =>
-      this.getPosition(shapeId, point.offsetM);
-    const match = this.stoppingEdges.findNearest(
+    const getMatchPosition = ({ item, point }: ShapeMatch<StreetEdge>) =>
+      this.getPosition(item, point.offsetM);
+    const match = this.stoppingEdgeIndex.findNearest(
       this.graph.projection.toPoint(coordinate),
       maxDistanceM,
       candidate => getMatchPosition(candidate) !== null

@@ -1,9 +1,13 @@
 // Chooses few stop sites that leave every address a short walk.
 import FlatQueue from 'flatqueue';
 import type { Coordinate } from '../../area/geometry.js';
-import { TargetSet, type PathSearch } from '../../routing/graph/path-search.js';
+import { findPaths, TargetSet } from '../../routing/graph/path-search.js';
 import { measurePlanarDistance } from '../../routing/graph/shape.js';
-import type { ItemSnap, Snap } from '../../routing/graph/travel-network.js';
+import type {
+  ItemSnap,
+  Snap,
+  TravelNetwork,
+} from '../../routing/graph/travel-network.js';
 import { MAX_STOP_WALK_M } from '../../routing/stop-walk-limit.js';
 import { ACCEPTABLE_WALK_M, SHORT_WALK_M } from './stop-coverage.js';
 import type { StopSite } from './stop-sites.js';
@@ -51,7 +55,6 @@ function getNameKey({ item }: SiteSnap): string {
 
 /** Greedy set cover: adds the site that gives the most addresses a short walk, and repeats. */
 function coverAddresses(
-  search: PathSearch,
   selection: Selection,
   sites: SiteSnap[],
   addresses: Snap[]
@@ -59,7 +62,7 @@ function coverAddresses(
   const targets = new TargetSet(addresses);
   const uncoveredAddresses = new Set(addresses);
   const findCatchment = (site: SiteSnap) =>
-    search.findPaths(site, targets, SHORT_WALK_M).map(path => path.target);
+    findPaths(site, targets, SHORT_WALK_M).map(path => path.target);
   const markCovered = (catchment: Snap[]) =>
     catchment.forEach(address => uncoveredAddresses.delete(address));
 
@@ -88,7 +91,6 @@ function coverAddresses(
 
 /** Adds the nearest site for each location that still has a long walk. */
 function serveRemoteLocations(
-  search: PathSearch,
   selection: Selection,
   sites: SiteSnap[],
   locations: Snap[]
@@ -96,18 +98,18 @@ function serveRemoteLocations(
   const siteTargets = new TargetSet(sites);
   let stopTargets = new TargetSet([...selection.sites]);
   for (const location of locations) {
-    if (search.findPaths(location, stopTargets, ACCEPTABLE_WALK_M).length > 0)
+    if (findPaths(location, stopTargets, ACCEPTABLE_WALK_M).length > 0)
       continue;
     const currentWalkM =
-      search.findPaths(location, stopTargets, MAX_STOP_WALK_M).at(0)?.lengthM ??
+      findPaths(location, stopTargets, MAX_STOP_WALK_M).at(0)?.lengthM ??
       Infinity;
     const maxWalkM = Math.min(
       MAX_STOP_WALK_M,
       Math.max(ACCEPTABLE_WALK_M, currentWalkM - MIN_SAVED_WALK_M)
     );
-    const path = search
-      .findPaths(location, siteTargets, maxWalkM)
-      .find(({ target }) => selection.canAdd(target));
+    const path = findPaths(location, siteTargets, maxWalkM).find(({ target }) =>
+      selection.canAdd(target)
+    );
     if (path) {
       selection.add(path.target);
       stopTargets = new TargetSet([...selection.sites]);
@@ -116,18 +118,17 @@ function serveRemoteLocations(
 }
 
 export function selectStopSites(
-  search: PathSearch,
+  network: TravelNetwork,
   input: SelectionInput
 ): StopSite[] {
-  const { network } = search;
   const selection = new Selection();
   for (const site of network.snapItems(input.busStopSites)) {
     if (selection.canAdd(site)) selection.add(site);
   }
   const sites = network.snapItems(input.otherSites);
   const addresses = network.snapItems(input.addresses);
-  coverAddresses(search, selection, sites, addresses);
-  serveRemoteLocations(search, selection, sites, [
+  coverAddresses(selection, sites, addresses);
+  serveRemoteLocations(selection, sites, [
     ...addresses,
     ...network.snapItems(input.destinations),
   ]);

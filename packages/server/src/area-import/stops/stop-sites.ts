@@ -1,7 +1,6 @@
 // Lists the sites that could become virtual stops, each with its name.
 import { measureDistanceM, type Coordinate } from '../../area/geometry.js';
 import type { PlaceRecord } from '../../places/place.js';
-import { getEdgeId, isForwardArc } from '../../routing/graph/street-graph.js';
 import type { OsmDataset } from '../osm/dataset.js';
 import type { OsmTags } from '../osm/elements.js';
 import { isRoad } from '../streets/access-rules.js';
@@ -21,6 +20,8 @@ const RECOGNIZABILITY = {
   nearby: 0.5,
   turnoff: 0.2,
 };
+// The platforms of a bus station are often named just "7" or "B".
+const STOP_NAME_PATTERN = /\p{L}{2}/u;
 const MAX_BUS_STOP_DISTANCE_M = 30;
 // Bus stops of one name within this distance are the platforms of one stop.
 const PLATFORM_GROUP_RADIUS_M = 250;
@@ -50,7 +51,8 @@ export function listBusStopSites(
   const sitesByName = new Map<string, StopSite[]>();
   for (const point of dataset.points) {
     const name = point.tags.name?.trim();
-    if (!name || !isBusStop(point.tags)) continue;
+    if (!isBusStop(point.tags) || !name || !STOP_NAME_PATTERN.test(name))
+      continue;
     const position = kerbside.findNearestPosition(
       point,
       MAX_BUS_STOP_DISTANCE_M
@@ -77,20 +79,17 @@ export function listBusStopSites(
 
 /** Returns a site in each arm of a junction, named "own street / cross street". */
 export function listCornerSites(
-  { graph, edgeTags }: Streets,
+  { graph, getTags }: Streets,
   kerbside: Kerbside
 ): StopSite[] {
-  return graph.outgoingArcs.flatMap(arcs => {
-    const streetNames = arcs
-      .map(getEdgeId)
-      .filter(edgeId => isRoad(edgeTags[edgeId]))
-      .flatMap(edgeId => graph.edges[edgeId].name ?? []);
-    if (arcs.length < 3 || new Set(streetNames).size < 2) return [];
-    return arcs.flatMap(arc => {
-      const position = kerbside.getPosition(
-        getEdgeId(arc),
-        isForwardArc(arc) ? 0 : Infinity
-      );
+  return [...graph.edgesByVertex].flatMap(([vertex, edges]) => {
+    const streetNames = edges
+      .filter(edge => isRoad(getTags(edge)))
+      .flatMap(edge => edge.record.name ?? []);
+    if (edges.length < 3 || new Set(streetNames).size < 2) return [];
+    return edges.flatMap(edge => {
+      const offsetM = edge.record.startVertex === vertex ? 0 : edge.lengthM;
+      const position = kerbside.getPosition(edge, offsetM);
       if (!position?.streetName) return [];
       const crossStreetName = streetNames.find(
         name => name !== position.streetName

@@ -5,6 +5,7 @@ import { LocalProjection, type Coordinate } from '../../area/geometry.js';
 import {
   encodeGeometry,
   StreetGraph,
+  type EdgeRecord,
   type StreetEdge,
   type StreetGraphData,
 } from '../../routing/graph/street-graph.js';
@@ -27,8 +28,8 @@ import { nameSidepaths } from './name-sidepaths.js';
 export interface Streets {
   data: StreetGraphData;
   graph: StreetGraph;
-  /** By edge id: the tags of its way. */
-  edgeTags: OsmTags[];
+  /** Returns the tags of the way that `edge` is a part of. */
+  getTags: (edge: StreetEdge) => OsmTags;
 }
 
 // A route between two points of the service area may leave it by this much.
@@ -95,7 +96,7 @@ function createEdge(
   nodes: OsmNode[],
   startVertex: number,
   endVertex: number
-): StreetEdge {
+): EdgeRecord {
   const passabilities = nodes.map(node => getNodePassability(node.tags));
   return {
     startVertex,
@@ -127,8 +128,7 @@ export function extractStreets(
     [...findVertexNodes(ways)].map((node, vertex) => [node, vertex])
   );
 
-  const edges: StreetEdge[] = [];
-  const edgeTags: OsmTags[] = [];
+  const tagsByRecord = new Map<EdgeRecord, OsmTags>();
   for (const { tags, nodes: wayNodes } of ways) {
     const nodes =
       getCarDirection(tags) === 'backward' ? wayNodes.toReversed() : wayNodes;
@@ -138,8 +138,10 @@ export function extractStreets(
       if (vertex === undefined) return;
       if (start) {
         const edgeNodes = nodes.slice(start.index, index + 1);
-        edges.push(createEdge(tags, edgeNodes, start.vertex, vertex));
-        edgeTags.push(tags);
+        tagsByRecord.set(
+          createEdge(tags, edgeNodes, start.vertex, vertex),
+          tags
+        );
       }
       start = { index, vertex };
     });
@@ -148,8 +150,9 @@ export function extractStreets(
   const obstacles = nearbyLines
     .filter(isObstacle)
     .map(line => encodeGeometry(line.nodes));
-  const data = { origin, vertexCount: verticesByNode.size, edges, obstacles };
+  const data = { origin, edges: [...tagsByRecord.keys()], obstacles };
   const graph = new StreetGraph(data);
-  nameSidepaths(graph, edgeTags);
-  return { data, graph, edgeTags };
+  const getTags = (edge: StreetEdge) => tagsByRecord.get(edge.record) ?? {};
+  nameSidepaths(graph.edges, getTags);
+  return { data, graph, getTags };
 }

@@ -7,9 +7,9 @@ import {
   measureTurn,
   type Shape,
 } from '../../routing/graph/shape.js';
-import type { StreetGraph } from '../../routing/graph/street-graph.js';
+import type { StreetEdge } from '../../routing/graph/street-graph.js';
 import type { OsmTags } from '../osm/elements.js';
-import { isRoad, isTunnel } from './access-rules.js';
+import { isRoad } from './access-rules.js';
 
 const SIDEPATH_HIGHWAYS = new Set(['footway', 'path', 'cycleway']);
 const MAX_STREET_DISTANCE_M = 18;
@@ -31,37 +31,38 @@ function areParallel(firstHeading: number, secondHeading: number): boolean {
   return Math.min(angle, 180 - angle) <= MAX_DEVIATION_DEGREES;
 }
 
-/** Sets the `name` of the edges of `graph` that are unnamed sidepaths. */
-export function nameSidepaths(graph: StreetGraph, edgeTags: OsmTags[]): void {
-  const { edges, shapes, edgeLengthsM } = graph;
-  const streetIndex = new ShapeIndex(
-    shapes,
-    edgeId =>
-      edges[edgeId].name !== null &&
-      isRoad(edgeTags[edgeId]) &&
-      !isTunnel(edgeTags[edgeId])
+function findParallelStreetName(
+  streetIndex: ShapeIndex<StreetEdge>,
+  shape: Shape,
+  offsetM: number
+): string | null {
+  const heading = measureHeadingAt(shape, offsetM);
+  const match = streetIndex.findNearest(
+    getPointAt(shape, offsetM),
+    MAX_STREET_DISTANCE_M,
+    ({ item, point }) =>
+      areParallel(heading, measureHeadingAt(item.shape, point.offsetM))
   );
+  return match && match.item.record.name;
+}
 
-  function findParallelStreetName(
-    shape: Shape,
-    offsetM: number
-  ): string | null {
-    const heading = measureHeadingAt(shape, offsetM);
-    const match = streetIndex.findNearest(
-      getPointAt(shape, offsetM),
-      MAX_STREET_DISTANCE_M,
-      ({ shapeId, point }) =>
-        areParallel(heading, measureHeadingAt(shapes[shapeId], point.offsetM))
+/** Sets the name of those `edges` that are unnamed sidepaths. */
+export function nameSidepaths(
+  edges: StreetEdge[],
+  getTags: (edge: StreetEdge) => OsmTags
+): void {
+  const streetIndex = new ShapeIndex(
+    edges.filter(
+      edge => edge.record.name && !edge.record.isTunnel && isRoad(getTags(edge))
+    )
+  );
+  for (const edge of edges) {
+    const { record, shape, lengthM } = edge;
+    if (record.name || !SIDEPATH_HIGHWAYS.has(getTags(edge).highway ?? ''))
+      continue;
+    const [name = null, ...otherNames] = SAMPLE_FRACTIONS.map(fraction =>
+      findParallelStreetName(streetIndex, shape, lengthM * fraction)
     );
-    return match && edges[match.shapeId].name;
+    if (otherNames.every(otherName => otherName === name)) record.name = name;
   }
-
-  edges.forEach((edge, edgeId) => {
-    if (edge.name || !SIDEPATH_HIGHWAYS.has(edgeTags[edgeId].highway ?? ''))
-      return;
-    const names = SAMPLE_FRACTIONS.map(fraction =>
-      findParallelStreetName(shapes[edgeId], edgeLengthsM[edgeId] * fraction)
-    );
-    if (names.every(name => name === names[0])) edge.name = names[0];
-  });
 }

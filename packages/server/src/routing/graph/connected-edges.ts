@@ -1,74 +1,66 @@
 // Tells the connected street network from isolated paths and one-way traps.
-import { getArc, reverseArc, type StreetGraph } from './street-graph.js';
+import type { Arc, Vertex } from './arcs.js';
+import type { StreetEdge } from './street-graph.js';
 
-const UNASSIGNED = -1;
+interface Component {
+  edges: Set<StreetEdge>;
+  lengthM: number;
+}
 
-function collectReachableVertices(
-  graph: StreetGraph,
-  startVertex: number,
-  canFollow: (arc: number, headVertex: number) => boolean
-): Set<number> {
-  const vertices = new Set([startVertex]);
+function collectVertices(
+  root: Vertex,
+  listNeighbours: (vertex: Vertex) => Vertex[],
+  isAllowed: (vertex: Vertex) => boolean
+): Set<Vertex> {
+  const vertices = new Set([root]);
   // A Set iterator also visits the vertices that are added meanwhile.
   for (const vertex of vertices) {
-    for (const arc of graph.outgoingArcs[vertex]) {
-      const headVertex = graph.arcHeads[arc];
-      if (canFollow(arc, headVertex)) vertices.add(headVertex);
+    for (const neighbour of listNeighbours(vertex)) {
+      if (isAllowed(neighbour)) vertices.add(neighbour);
     }
   }
   return vertices;
 }
 
-/** Labels each vertex with the id of its strongly connected component. */
-function labelComponents(
-  graph: StreetGraph,
-  isOpen: (arc: number) => boolean
-): Int32Array {
-  const labels = new Int32Array(graph.outgoingArcs.length).fill(UNASSIGNED);
-  for (let root = 0; root < labels.length; root++) {
-    if (labels[root] !== UNASSIGNED) continue;
-    const descendants = collectReachableVertices(
-      graph,
-      root,
-      (arc, vertex) => isOpen(arc) && labels[vertex] === UNASSIGNED
-    );
-    const component = collectReachableVertices(
-      graph,
-      root,
-      (arc, vertex) => isOpen(reverseArc(arc)) && descendants.has(vertex)
-    );
-    for (const vertex of component) labels[vertex] = root;
-  }
-  return labels;
+function createComponent(vertices: Set<Vertex>): Component {
+  const edges = new Set(
+    [...vertices]
+      .flatMap(vertex => vertex.outgoingArcs)
+      .filter(arc => vertices.has(arc.head))
+      .map(arc => arc.edge)
+  );
+  const lengthM = [...edges].reduce((sum, edge) => sum + edge.lengthM, 0);
+  return { edges, lengthM };
 }
 
-/**
- * Returns the ids of the open edges in the longest strongly connected component,
- * and in every other one of at least `minComponentLengthM`.
- */
+/** A vertex's component consists of its descendants that are also its ancestors. */
+function findStronglyConnectedComponents(arcs: Arc[]): Component[] {
+  const components: Component[] = [];
+  const unassignedVertices = new Set(arcs.map(arc => arc.tail));
+  for (const root of unassignedVertices) {
+    const descendants = collectVertices(
+      root,
+      vertex => vertex.outgoingArcs.map(arc => arc.head),
+      vertex => unassignedVertices.has(vertex)
+    );
+    const vertices = collectVertices(
+      root,
+      vertex => vertex.incomingArcs.map(arc => arc.tail),
+      vertex => descendants.has(vertex)
+    );
+    for (const vertex of vertices) unassignedVertices.delete(vertex);
+    components.push(createComponent(vertices));
+  }
+  return components;
+}
+
+/** Returns the edges of the longest component, and of others of at least `minComponentLengthM`. */
 export function findConnectedEdges(
-  graph: StreetGraph,
-  isOpen: (arc: number) => boolean,
+  arcs: Arc[],
   minComponentLengthM: number
-): Set<number> {
-  const labels = labelComponents(graph, isOpen);
-  const components = new Map<number, { edgeIds: number[]; lengthM: number }>();
-  let maxLengthM = 0;
-  graph.edges.forEach(({ startVertex, endVertex }, edgeId) => {
-    const label = labels[startVertex];
-    const isEdgeOpen =
-      isOpen(getArc(edgeId, true)) || isOpen(getArc(edgeId, false));
-    if (!isEdgeOpen || label !== labels[endVertex]) return;
-    const component = components.get(label) ?? { edgeIds: [], lengthM: 0 };
-    component.edgeIds.push(edgeId);
-    component.lengthM += graph.edgeLengthsM[edgeId];
-    components.set(label, component);
-    maxLengthM = Math.max(maxLengthM, component.lengthM);
-  });
-  const thresholdM = Math.min(maxLengthM, minComponentLengthM);
-  return new Set(
-    [...components.values()]
-      .filter(component => component.lengthM >= thresholdM)
-      .flatMap(component => component.edgeIds)
-  );
+): StreetEdge[] {
+  return findStronglyConnectedComponents(arcs)
+    .sort((left, right) => right.lengthM - left.lengthM)
+    .filter(({ lengthM }, rank) => rank === 0 || lengthM >= minComponentLengthM)
+    .flatMap(({ edges }) => [...edges]);
 }

@@ -1,176 +1,150 @@
 // The one shortest-path search: Dijkstra's algorithm from one source to many
 // targets, which becomes A* for a single target.
 import FlatQueue from 'flatqueue';
+import type { Arc, Vertex } from './arcs.js';
 import type { Path, PathLeg } from './path.js';
 import { measurePlanarDistance } from './shape.js';
-import {
-  getArc,
-  getEdgeId,
-  isForwardArc,
-  reverseArc,
-  type StreetGraph,
-} from './street-graph.js';
-import type { Snap, TravelNetwork } from './travel-network.js';
-
-/** The destinations of a search, indexed by edge. Reusable across searches. */
-export class TargetSet<Target extends Snap> {
-  readonly targetsByEdgeId = new Map<number, Target[]>();
-
-  constructor(readonly targets: Target[]) {
-    for (const target of targets) {
-      const edgeTargets = this.targetsByEdgeId.get(target.edgeId) ?? [];
-      this.targetsByEdgeId.set(target.edgeId, [...edgeTargets, target]);
-    }
-  }
-}
+import type { StreetEdge } from './street-graph.js';
+import type { Snap } from './travel-network.js';
 
 export type PathTo<Target extends Snap> = Path & { target: Target };
 
-/** The cheapest known way to a target: over `vertex`, then along its edge from `entryM`. */
-interface Arrival {
-  vertex: number;
-  entryM: number;
-  cost: number;
-  lengthM: number;
+/** The destinations of a search, indexed by edge. Reusable across searches. */
+export class TargetSet<Target extends Snap> {
+  /** The target, if there is just one. */
+  readonly goal: Target | undefined;
+  private readonly targetsByEdge = new Map<StreetEdge, Target[]>();
+
+  constructor(targets: Target[]) {
+    this.goal = targets.length === 1 ? targets[0] : undefined;
+    for (const target of targets) {
+      const edgeTargets = this.targetsByEdge.get(target.edge) ?? [];
+      this.targetsByEdge.set(target.edge, [...edgeTargets, target]);
+    }
+  }
+
+  getTargetsOn(edge: StreetEdge): Target[] | undefined {
+    // The comparison spares a search for one goal nearly all lookups.
+    const canMatch = !this.goal || this.goal.edge === edge;
+    return canMatch ? this.targetsByEdge.get(edge) : undefined;
+  }
 }
 
-// Stands for the source, which lies on an edge, where a vertex is expected.
-const SOURCE = -1;
+/** The cheapest known way to a target, like the label of a vertex. */
+interface Arrival {
+  cost: number;
+  lengthM: number;
+  arc: Arc;
+  followsSource: boolean;
+}
 
-export class PathSearch {
-  private readonly graph: StreetGraph;
-  // State by vertex. Searches are synchronous and share it, since allocating
-  // it would take longer than a typical search.
-  private readonly costs: Float64Array;
-  private readonly lengthsM: Float64Array;
-  private readonly parentVertices: Int32Array;
-  private readonly parentArcs: Int32Array;
-  private readonly isSettled: Uint8Array;
-  private readonly reachedVertices: number[] = [];
-  private readonly queue = new FlatQueue<number>();
+/** Converts between an offset on the edge and the distance from the tail of `arc`. */
+function orientOffset(arc: Arc, offsetM: number): number {
+  return arc.isForward ? offsetM : arc.lengthM - offsetM;
+}
 
-  constructor(readonly network: TravelNetwork) {
-    this.graph = network.graph;
-    const vertexCount = this.graph.outgoingArcs.length;
-    this.costs = new Float64Array(vertexCount).fill(Infinity);
-    this.lengthsM = new Float64Array(vertexCount);
-    this.parentVertices = new Int32Array(vertexCount);
-    this.parentArcs = new Int32Array(vertexCount);
-    this.isSettled = new Uint8Array(vertexCount);
-  }
+class PathSearch<Target extends Snap> {
+  private static lastId = 0;
+  private readonly id = ++PathSearch.lastId;
+  private readonly queue = new FlatQueue<Vertex>();
+  private readonly arrivals = new Map<Target, Arrival>();
+  private goalCost = Infinity;
 
-  findPath(source: Snap, target: Snap): Path | null {
-    return this.findPaths(source, new TargetSet([target]))[0] ?? null;
-  }
+  constructor(
+    private readonly source: Snap,
+    private readonly targets: TargetSet<Target>,
+    private readonly maxLengthM: number
+  ) {}
 
-  /** Returns the cheapest path to each target within `maxLengthM`, shortest first. */
-  findPaths<Target extends Snap>(
-    source: Snap,
-    { targets, targetsByEdgeId }: TargetSet<Target>,
-    maxLengthM = Infinity
-  ): PathTo<Target>[] {
-    const { graph, costs, lengthsM, queue } = this;
-    const { costsPerMetre, minCostPerMetre } = this.network;
-    const goal = targets.length === 1 ? targets[0] : null;
-    const arrivals = new Map<Target, Arrival>();
-    let goalCost = Infinity;
-
-    /** A lower bound of the cost from `vertex` to the goal's point on its edge. */
-    const estimateRemainingCost = (vertex: number) => {
-      if (!goal) return 0;
-      const distanceM = measurePlanarDistance(
-        graph.vertexPoints[vertex],
-        goal.point
-      );
-      return distanceM * minCostPerMetre;
-    };
-
-    /** Follows `arc` from `entryM` to its head, and to the targets on the way. */
-    const relaxArc = (arc: number, vertex: number, entryM: number) => {
-      const costPerMetre = costsPerMetre[arc];
-      if (costPerMetre === Infinity) return;
-      const edgeId = getEdgeId(arc);
-      const direction = isForwardArc(arc) ? 1 : -1;
-      const baseCost = vertex === SOURCE ? 0 : costs[vertex];
-      const baseLengthM =
-        vertex === SOURCE ? source.distanceM : lengthsM[vertex];
-
-      for (const target of targetsByEdgeId.get(edgeId) ?? []) {
-        const legM = (target.point.offsetM - entryM) * direction;
-        const cost = baseCost + legM * costPerMetre;
-        const lengthM = baseLengthM + legM + target.distanceM;
-        if (legM >= 0 && cost < (arrivals.get(target)?.cost ?? Infinity)) {
-          arrivals.set(target, { vertex, entryM, cost, lengthM });
-          if (target === goal) goalCost = cost;
-        }
-      }
-
-      const head = graph.arcHeads[arc];
-      const legM = (this.getExitOffset(arc) - entryM) * direction;
-      const cost = baseCost + legM * costPerMetre;
-      if (cost < costs[head] && baseLengthM + legM <= maxLengthM) {
-        this.reachedVertices.push(head);
-        costs[head] = cost;
-        lengthsM[head] = baseLengthM + legM;
-        this.parentVertices[head] = vertex;
-        this.parentArcs[head] = arc;
-        queue.push(head, cost + estimateRemainingCost(head));
-      }
-    };
-
-    this.resetState();
-    relaxArc(getArc(source.edgeId, true), SOURCE, source.point.offsetM);
-    relaxArc(getArc(source.edgeId, false), SOURCE, source.point.offsetM);
-    while ((queue.peekValue() ?? Infinity) < goalCost) {
-      const vertex = queue.pop();
-      if (vertex === undefined || this.isSettled[vertex]) continue;
-      this.isSettled[vertex] = 1;
-      for (const arc of graph.outgoingArcs[vertex]) {
-        relaxArc(arc, vertex, this.getExitOffset(reverseArc(arc)));
-      }
+  findPaths(): PathTo<Target>[] {
+    for (const arc of this.source.network.getArcs(this.source.edge)) {
+      this.relaxArc(arc, true);
     }
-
-    return [...arrivals]
-      .filter(([, arrival]) => arrival.lengthM <= maxLengthM)
-      .map(([target, arrival]) => this.buildPath(source, target, arrival))
+    while ((this.queue.peekValue() ?? Infinity) < this.goalCost) {
+      const vertex = this.queue.pop();
+      if (!vertex || vertex.isSettled) continue;
+      vertex.isSettled = true;
+      for (const arc of vertex.outgoingArcs) this.relaxArc(arc, false);
+    }
+    return [...this.arrivals]
+      .filter(([, arrival]) => arrival.lengthM <= this.maxLengthM)
+      .map(([target, arrival]) => this.buildPath(target, arrival))
       .sort((left, right) => left.lengthM - right.lengthM);
   }
 
-  private resetState(): void {
-    for (const vertex of this.reachedVertices) {
-      this.costs[vertex] = Infinity;
-      this.isSettled[vertex] = 0;
+  /** Follows `arc`, from the source or from its tail, to the targets on it and to its head. */
+  private relaxArc(arc: Arc, followsSource: boolean): void {
+    const { source } = this;
+    const { tail, head, costPerMetre } = arc;
+    const entryM = followsSource ? orientOffset(arc, source.point.offsetM) : 0;
+    const entryCost = followsSource ? 0 : tail.cost;
+    const entryLengthM = followsSource ? source.distanceM : tail.lengthM;
+
+    for (const target of this.targets.getTargetsOn(arc.edge) ?? []) {
+      const legM = orientOffset(arc, target.point.offsetM) - entryM;
+      const cost = entryCost + legM * costPerMetre;
+      if (legM >= 0 && cost < (this.arrivals.get(target)?.cost ?? Infinity)) {
+        const lengthM = entryLengthM + legM + target.distanceM;
+        this.arrivals.set(target, { cost, lengthM, arc, followsSource });
+        if (target === this.targets.goal) this.goalCost = cost;
+      }
     }
-    this.reachedVertices.length = 0;
-    this.queue.clear();
+
+    const cost = entryCost + (arc.lengthM - entryM) * costPerMetre;
+    const lengthM = entryLengthM + arc.lengthM - entryM;
+    const isLabelled = head.searchId === this.id;
+    if (isLabelled && (head.isSettled || head.cost <= cost)) return;
+    if (lengthM > this.maxLengthM) return;
+    head.searchId = this.id;
+    head.cost = cost;
+    head.lengthM = lengthM;
+    head.parentArc = arc;
+    head.followsSource = followsSource;
+    head.isSettled = false;
+    this.queue.push(head, cost + this.estimateRemainingCost(head));
   }
 
-  /** Returns the offset on its edge at which `arc` ends. */
-  private getExitOffset(arc: number): number {
-    return isForwardArc(arc) ? this.graph.edgeLengthsM[getEdgeId(arc)] : 0;
+  /** A lower bound of the cost from `vertex` to the goal; 0 without a goal. */
+  private estimateRemainingCost(vertex: Vertex): number {
+    const { goal } = this.targets;
+    if (!goal) return 0;
+    return (
+      measurePlanarDistance(vertex, goal.point) * goal.network.minCostPerMetre
+    );
   }
 
-  private buildPath<Target extends Snap>(
-    source: Snap,
-    target: Target,
-    { vertex: lastVertex, entryM, cost, lengthM }: Arrival
-  ): PathTo<Target> {
-    const legs: PathLeg[] = [
-      { edgeId: target.edgeId, startM: entryM, endM: target.point.offsetM },
-    ];
-    for (let vertex = lastVertex; vertex !== SOURCE;) {
-      const arc = this.parentArcs[vertex];
-      vertex = this.parentVertices[vertex];
-      const startM =
-        vertex === SOURCE
-          ? source.point.offsetM
-          : this.getExitOffset(reverseArc(arc));
+  private buildPath(target: Target, arrival: Arrival): PathTo<Target> {
+    const { source } = this;
+    const legs: PathLeg[] = [];
+    let arc: Arc | null = arrival.arc;
+    let followsSource = arrival.followsSource;
+    while (arc) {
       legs.push({
-        edgeId: getEdgeId(arc),
-        startM,
-        endM: this.getExitOffset(arc),
+        edge: arc.edge,
+        startM: followsSource ? source.point.offsetM : orientOffset(arc, 0),
+        endM:
+          legs.length === 0
+            ? target.point.offsetM
+            : orientOffset(arc, arc.lengthM),
       });
+      const tail: Vertex = arc.tail;
+      arc = followsSource ? null : tail.parentArc;
+      followsSource = tail.followsSource;
     }
+    const { cost, lengthM } = arrival;
     return { source, target, legs: legs.reverse(), cost, lengthM };
   }
+}
+
+/** Returns the cheapest path to each target within `maxLengthM`, shortest first. */
+export function findPaths<Target extends Snap>(
+  source: Snap,
+  targets: TargetSet<Target>,
+  maxLengthM = Infinity
+): PathTo<Target>[] {
+  return new PathSearch(source, targets, maxLengthM).findPaths();
+}
+
+export function findPath(source: Snap, target: Snap): Path | null {
+  return findPaths(source, new TargetSet([target]))[0] ?? null;
 }

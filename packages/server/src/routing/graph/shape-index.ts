@@ -1,6 +1,7 @@
 // A spatial index over the segments of a set of shapes.
 import Flatbush from 'flatbush';
 import type { PlanarPoint } from '../../area/geometry.js';
+import { getElement } from '../../common/get-element.js';
 import {
   interpolatePoint,
   measurePlanarDistance,
@@ -9,22 +10,33 @@ import {
 } from './shape.js';
 
 /** The point of an indexed shape that is closest to a query point. */
-export interface ShapeMatch {
-  shapeId: number;
+export interface ShapeMatch<Item> {
+  item: Item;
   point: ShapePoint;
   distanceM: number;
 }
 
-interface Segment {
-  shapeId: number;
+interface Segment<Item> {
+  item: Item;
   start: ShapePoint;
   end: ShapePoint;
 }
 
-const INITIAL_SEARCH_RADIUS_M = 30;
+type Bounds = [minX: number, minY: number, maxX: number, maxY: number];
+
+const INITIAL_SEARCH_RADIUS_M = 20;
+
+function getBounds(start: PlanarPoint, end: PlanarPoint): Bounds {
+  return [
+    Math.min(start.x, end.x),
+    Math.min(start.y, end.y),
+    Math.max(start.x, end.x),
+    Math.max(start.y, end.y),
+  ];
+}
 
 function findClosestPoint(
-  { start, end }: Segment,
+  { start, end }: Segment<unknown>,
   point: PlanarPoint
 ): ShapePoint {
   const dotProduct =
@@ -42,35 +54,25 @@ function measureSide(start: PlanarPoint, end: PlanarPoint, point: PlanarPoint) {
   );
 }
 
-export class ShapeIndex {
-  private readonly segments: Segment[] = [];
+export class ShapeIndex<Item extends { shape: Shape }> {
+  private readonly segments: Segment<Item>[];
   /** Null without segments, which Flatbush does not support. */
   private readonly tree: Flatbush | null = null;
 
-  /** A shape's id is its index in `shapes`. */
-  constructor(
-    shapes: Shape[],
-    isIncluded: (shapeId: number) => boolean = () => true
-  ) {
-    shapes.forEach((shape, shapeId) => {
-      if (!isIncluded(shapeId)) return;
-      for (let index = 1; index < shape.length; index++) {
-        this.segments.push({
-          shapeId,
-          start: shape[index - 1],
-          end: shape[index],
-        });
-      }
-    });
+  constructor(items: Item[]) {
+    this.segments = items.flatMap(item =>
+      item.shape
+        .slice(1)
+        .map((end, index) => ({
+          item,
+          start: getElement(item.shape, index),
+          end,
+        }))
+    );
     if (this.segments.length === 0) return;
     this.tree = new Flatbush(this.segments.length);
     for (const { start, end } of this.segments) {
-      this.tree.add(
-        Math.min(start.x, end.x),
-        Math.min(start.y, end.y),
-        Math.max(start.x, end.x),
-        Math.max(start.y, end.y)
-      );
+      this.tree.add(...getBounds(start, end));
     }
     this.tree.finish();
   }
@@ -79,8 +81,8 @@ export class ShapeIndex {
   findNearest(
     point: PlanarPoint,
     maxDistanceM: number,
-    isAccepted: (match: ShapeMatch) => boolean = () => true
-  ): ShapeMatch | null {
+    isAccepted: (match: ShapeMatch<Item>) => boolean = () => true
+  ): ShapeMatch<Item> | null {
     for (let radiusM = INITIAL_SEARCH_RADIUS_M; ; radiusM *= 3) {
       const matches = this.listMatches(point, Math.min(radiusM, maxDistanceM));
       const match = matches.find(isAccepted);
@@ -90,42 +92,33 @@ export class ShapeIndex {
 
   /** Tells whether the straight line from `from` to `to` crosses a shape. */
   isCrossed(from: PlanarPoint, to: PlanarPoint): boolean {
-    const segmentIds = this.tree?.search(
-      Math.min(from.x, to.x),
-      Math.min(from.y, to.y),
-      Math.max(from.x, to.x),
-      Math.max(from.y, to.y)
-    );
-    return (segmentIds ?? []).some(segmentId => {
-      const { start, end } = this.segments[segmentId];
-      return (
+    return this.listSegments(getBounds(from, to)).some(
+      ({ start, end }) =>
         measureSide(from, to, start) * measureSide(from, to, end) <= 0 &&
         measureSide(start, end, from) * measureSide(start, end, to) < 0
-      );
-    });
+    );
+  }
+
+  private listSegments(bounds: Bounds): Segment<Item>[] {
+    const segmentIds = this.tree?.search(...bounds) ?? [];
+    return segmentIds.map(segmentId => getElement(this.segments, segmentId));
   }
 
   /** Lists one match per segment within `radiusM`, nearest first. */
-  private listMatches(point: PlanarPoint, radiusM: number): ShapeMatch[] {
-    const segmentIds = this.tree?.search(
-      point.x - radiusM,
-      point.y - radiusM,
-      point.x + radiusM,
-      point.y + radiusM
-    );
-    const matches: ShapeMatch[] = [];
-    for (const segmentId of segmentIds ?? []) {
-      const segment = this.segments[segmentId];
-      const closestPoint = findClosestPoint(segment, point);
-      const distanceM = measurePlanarDistance(point, closestPoint);
-      if (distanceM <= radiusM) {
-        matches.push({
-          shapeId: segment.shapeId,
-          point: closestPoint,
-          distanceM,
-        });
-      }
-    }
-    return matches.sort((left, right) => left.distanceM - right.distanceM);
+  private listMatches(point: PlanarPoint, radiusM: number): ShapeMatch<Item>[] {
+    const { x, y } = point;
+    return this.listSegments([
+      x - radiusM,
+      y - radiusM,
+      x + radiusM,
+      y + radiusM,
+    ])
+      .map(segment => {
+        const closestPoint = findClosestPoint(segment, point);
+        const distanceM = measurePlanarDistance(point, closestPoint);
+        return { item: segment.item, point: closestPoint, distanceM };
+      })
+      .filter(match => match.distanceM <= radiusM)
+      .sort((left, right) => left.distanceM - right.distanceM);
   }
 }

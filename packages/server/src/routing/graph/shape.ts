@@ -1,5 +1,6 @@
 // Planar polylines whose points know their distance from the start.
 import type { PlanarPoint } from '../../area/geometry.js';
+import { getElement } from '../../common/get-element.js';
 
 export interface ShapePoint extends PlanarPoint {
   offsetM: number;
@@ -16,7 +17,7 @@ export function measurePlanarDistance(
 }
 
 export function getShapeLength(shape: Shape): number {
-  return shape.length > 0 ? shape[shape.length - 1].offsetM : 0;
+  return shape.at(-1)?.offsetM ?? 0;
 }
 
 /** Appends `point`, unless it repeats the last one. */
@@ -49,17 +50,19 @@ export function interpolatePoint(
 
 /** Returns the point at `offsetM`, clamped to the ends of `shape`. */
 export function getPointAt(shape: Shape, offsetM: number): ShapePoint {
-  if (offsetM <= 0) return shape[0];
-  if (offsetM >= getShapeLength(shape)) return shape[shape.length - 1];
+  if (offsetM <= 0) return getElement(shape, 0);
+  if (offsetM >= getShapeLength(shape))
+    return getElement(shape, shape.length - 1);
   let startIndex = 0;
   let endIndex = shape.length - 1;
   while (endIndex - startIndex > 1) {
     const middleIndex = (startIndex + endIndex) >> 1;
-    if (shape[middleIndex].offsetM <= offsetM) startIndex = middleIndex;
+    if (getElement(shape, middleIndex).offsetM <= offsetM)
+      startIndex = middleIndex;
     else endIndex = middleIndex;
   }
-  const start = shape[startIndex];
-  const end = shape[endIndex];
+  const start = getElement(shape, startIndex);
+  const end = getElement(shape, endIndex);
   const fraction = (offsetM - start.offsetM) / (end.offsetM - start.offsetM);
   return interpolatePoint(start, end, fraction);
 }

@@ -1,15 +1,11 @@
 // The area's one street graph: the format of graph.json and its in-memory form.
 import polyline from '@mapbox/polyline';
-import {
-  LocalProjection,
-  type Coordinate,
-  type PlanarPoint,
-} from '../../area/geometry.js';
+import { LocalProjection, type Coordinate } from '../../area/geometry.js';
 import { ShapeIndex } from './shape-index.js';
 import { createShape, getShapeLength, type Shape } from './shape.js';
 
 /** A section of a street or path between two vertices. */
-export interface StreetEdge {
+export interface EdgeRecord {
   startVertex: number;
   endVertex: number;
   /** See `encodeGeometry`. */
@@ -30,8 +26,7 @@ export interface StreetEdge {
 /** The content of graph.json. */
 export interface StreetGraphData {
   origin: Coordinate;
-  vertexCount: number;
-  edges: StreetEdge[];
+  edges: EdgeRecord[];
   /** Geometries of the rivers, railways and motorways that nobody walks across. */
   obstacles: string[];
 }
@@ -45,60 +40,36 @@ export function encodeGeometry(coordinates: Coordinate[]): string {
   );
 }
 
-// An arc is one direction of an edge: edge n has the forward arc 2n and the
-// backward arc 2n + 1.
-export function getArc(edgeId: number, isForward: boolean): number {
-  return 2 * edgeId + (isForward ? 0 : 1);
-}
-
-export function getEdgeId(arc: number): number {
-  return arc >> 1;
-}
-
-export function isForwardArc(arc: number): boolean {
-  return (arc & 1) === 0;
-}
-
-export function reverseArc(arc: number): number {
-  return arc ^ 1;
+export interface StreetEdge {
+  record: EdgeRecord;
+  shape: Shape;
+  lengthM: number;
 }
 
 export class StreetGraph {
   readonly projection: LocalProjection;
   readonly edges: StreetEdge[];
-  /** By edge id. */
-  readonly shapes: Shape[];
-  readonly edgeLengthsM: Float64Array;
-  /** By vertex. */
-  readonly vertexPoints: PlanarPoint[];
-  readonly outgoingArcs: number[][];
-  /** By arc: the vertex at which it ends. */
-  readonly arcHeads: Int32Array;
-  readonly obstacles: ShapeIndex;
+  readonly edgesByVertex = new Map<number, StreetEdge[]>();
+  readonly obstacles: ShapeIndex<{ shape: Shape }>;
 
-  constructor({ origin, vertexCount, edges, obstacles }: StreetGraphData) {
+  constructor({ origin, edges, obstacles }: StreetGraphData) {
     this.projection = new LocalProjection(origin);
-    this.edges = edges;
-    this.shapes = edges.map(edge => this.decodeShape(edge.geometry));
-    this.edgeLengthsM = Float64Array.from(this.shapes, getShapeLength);
-    this.obstacles = new ShapeIndex(
-      obstacles.map(geometry => this.decodeShape(geometry))
-    );
-    this.vertexPoints = new Array<PlanarPoint>(vertexCount);
-    this.outgoingArcs = Array.from({ length: vertexCount }, () => []);
-    this.arcHeads = new Int32Array(2 * edges.length);
-    edges.forEach(({ startVertex, endVertex }, edgeId) => {
-      const shape = this.shapes[edgeId];
-      this.vertexPoints[startVertex] = shape[0];
-      this.vertexPoints[endVertex] = shape[shape.length - 1];
-      this.addArc(getArc(edgeId, true), startVertex, endVertex);
-      this.addArc(getArc(edgeId, false), endVertex, startVertex);
+    this.edges = edges.map(record => {
+      const shape = this.decodeShape(record.geometry);
+      return { record, shape, lengthM: getShapeLength(shape) };
     });
+    for (const edge of this.edges) {
+      for (const vertex of [edge.record.startVertex, edge.record.endVertex]) {
+        this.edgesByVertex.set(vertex, [...this.getEdgesAt(vertex), edge]);
+      }
+    }
+    this.obstacles = new ShapeIndex(
+      obstacles.map(geometry => ({ shape: this.decodeShape(geometry) }))
+    );
   }
 
-  private addArc(arc: number, tailVertex: number, headVertex: number): void {
-    this.outgoingArcs[tailVertex].push(arc);
-    this.arcHeads[arc] = headVertex;
+  getEdgesAt(vertex: number): StreetEdge[] {
+    return this.edgesByVertex.get(vertex) ?? [];
   }
 
   private decodeShape(geometry: string): Shape {

@@ -1,16 +1,18 @@
-// The street graph as one travel profile sees it: arc costs, the connected
-// edges, and the way onto them from any coordinate.
+// The street graph as one travel profile sees it: its connected edges, and the
+// way onto them from any coordinate.
 import type { Coordinate, PlanarPoint } from '../../area/geometry.js';
+import { buildArcs, type Arc } from './arcs.js';
 import { findConnectedEdges } from './connected-edges.js';
 import { ShapeIndex } from './shape-index.js';
 import type { ShapePoint } from './shape.js';
-import { getEdgeId, isForwardArc, type StreetGraph } from './street-graph.js';
+import type { StreetEdge, StreetGraph } from './street-graph.js';
 import type { TravelProfile } from './travel-profiles.js';
 
-/** A location and the point of an edge at which it joins the network. */
+/** A location and the point of an edge at which it joins a network. */
 export interface Snap {
+  network: TravelNetwork;
   location: PlanarPoint;
-  edgeId: number;
+  edge: StreetEdge;
   point: ShapePoint;
   /** The straight distance from `location` to `point`. */
   distanceM: number;
@@ -25,33 +27,28 @@ const MAX_SNAP_DISTANCE_M = 500;
 const ON_EDGE_DISTANCE_M = 8;
 
 export class TravelNetwork {
-  /** By arc; Infinity if the arc is closed. */
-  readonly costsPerMetre: Float64Array;
-  readonly minCostPerMetre: number;
-  readonly connectedEdgeIds: Set<number>;
-  private readonly edgeIndex: ShapeIndex;
+  readonly connectedEdges: StreetEdge[];
+  readonly minCostPerMetre: number = Infinity;
+  private readonly arcsByEdge = new Map<StreetEdge, Arc[]>();
+  private readonly edgeIndex: ShapeIndex<StreetEdge>;
 
   constructor(
     readonly graph: StreetGraph,
     profile: TravelProfile
   ) {
-    this.costsPerMetre = Float64Array.from(graph.arcHeads, (_, arc) =>
-      profile.getCostPerMetre(graph.edges[getEdgeId(arc)], isForwardArc(arc))
-    );
-    this.minCostPerMetre = this.costsPerMetre.reduce(
-      (minCost, cost) => Math.min(minCost, cost),
-      Infinity
-    );
-    this.connectedEdgeIds = findConnectedEdges(
-      graph,
-      arc => this.costsPerMetre[arc] < Infinity,
-      profile.minComponentLengthM
-    );
+    const arcs = buildArcs(graph.edges, profile);
+    for (const arc of arcs) {
+      this.arcsByEdge.set(arc.edge, [...this.getArcs(arc.edge), arc]);
+      this.minCostPerMetre = Math.min(this.minCostPerMetre, arc.costPerMetre);
+    }
+    this.connectedEdges = findConnectedEdges(arcs, profile.minComponentLengthM);
     this.edgeIndex = new ShapeIndex(
-      graph.shapes,
-      edgeId =>
-        this.connectedEdgeIds.has(edgeId) && !graph.edges[edgeId].isTunnel
+      this.connectedEdges.filter(edge => !edge.record.isTunnel)
     );
+  }
+
+  getArcs(edge: StreetEdge): Arc[] {
+    return this.arcsByEdge.get(edge) ?? [];
   }
 
   /** Finds the nearest connected edge that is not behind an obstacle. */
@@ -67,23 +64,15 @@ export class TravelNetwork {
         distanceM <= ON_EDGE_DISTANCE_M ||
         !this.graph.obstacles.isCrossed(location, point)
     );
-    return (
-      match && {
-        location,
-        edgeId: match.shapeId,
-        point: match.point,
-        distanceM: match.distanceM,
-      }
-    );
+    if (!match) return null;
+    const { item: edge, point, distanceM } = match;
+    return { network: this, location, edge, point, distanceM };
   }
 
-  /** Snaps `items`, and leaves out those with no edge within `maxDistanceM`. */
-  snapItems<Item extends Coordinate>(
-    items: Item[],
-    maxDistanceM?: number
-  ): ItemSnap<Item>[] {
+  /** Snaps `items`, and leaves out those that are far from every edge. */
+  snapItems<Item extends Coordinate>(items: Item[]): ItemSnap<Item>[] {
     return items.flatMap(item => {
-      const snap = this.snapCoordinate(item, maxDistanceM);
+      const snap = this.snapCoordinate(item);
       return snap ? [{ ...snap, item }] : [];
     });
   }

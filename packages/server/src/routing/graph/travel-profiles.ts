@@ -1,9 +1,9 @@
 // The cost functions of the ways to travel on the street graph.
-import type { StreetEdge } from './street-graph.js';
+import type { EdgeRecord } from './street-graph.js';
 
 export interface TravelProfile {
   /** Returns the cost of one metre of `edge`, or Infinity if it is closed. */
-  getCostPerMetre(edge: StreetEdge, isForward: boolean): number;
+  getCostPerMetre(edge: EdgeRecord, isForward: boolean): number;
   /** Components apart from the largest are ignored below this length. */
   minComponentLengthM: number;
 }

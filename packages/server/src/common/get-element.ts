@@ -1,0 +1,13 @@
+// Array access for an index that is valid by construction.
+export function getElement<Element>(
+  elements: readonly Element[],
+  index: number
+): Element {
+  const element = elements[index];
+  if (element === undefined) {
+    throw new RangeError(
+      `index ${index} is outside an array of length ${elements.length}`
+    );
+  }
+  return element;
+}
