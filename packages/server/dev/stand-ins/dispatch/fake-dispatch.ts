@@ -121,10 +121,12 @@ export class FakeDispatch {
     return snapshot;
   }
 
-  async sendPositions(rideIds = [...this.bookings.keys()]): Promise<void> {
-    const now = this.clock.now();
+  async sendPositions(
+    rideIds = [...this.bookings.keys()],
+    time = this.clock.now()
+  ): Promise<void> {
     const positions = rideIds.flatMap(
-      rideId => this.bookings.get(rideId)?.getPosition(now) ?? []
+      rideId => this.bookings.get(rideId)?.getPosition(time) ?? []
     );
     await this.webhooks.sendPositions(positions);
   }
@@ -141,7 +143,7 @@ export class FakeDispatch {
         booking.applyEvent(step.event, step.time);
         await this.webhooks.sendSnapshot(booking.snapshot);
         if (step.event.type === 'assign_vehicle') {
-          await this.sendPositions([rideId]);
+          await this.sendPositions([rideId], step.time);
         }
         step = getNextScriptStep(booking);
       }
