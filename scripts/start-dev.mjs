@@ -1,17 +1,14 @@
 // `npm run dev`: starts the server with its stand-ins, Metro and the preview.
 
+import { spawnSync } from 'node:child_process';
+import { existsSync } from 'node:fs';
 import path from 'node:path';
 import { setTimeout } from 'node:timers/promises';
 import concurrently from 'concurrently';
 import getPort from 'get-port';
 
-import {
-  DATABASE_URL,
-  findServerProblem,
-  REPOSITORY_ROOT,
-  SERVER_DIRECTORY,
-} from './server-prerequisites.mjs';
-
+const REPOSITORY_ROOT = path.resolve(import.meta.dirname, '..');
+const SERVER_DIRECTORY = path.join(REPOSITORY_ROOT, 'packages/server');
 const MOBILE_DIRECTORY = path.join(REPOSITORY_ROOT, 'packages/mobile');
 
 /** @param {string} message */
@@ -38,6 +35,31 @@ async function requirePort(variableName, defaultPort) {
   return port;
 }
 
+/**
+ * Runs before anything starts, so that a problem yields one message.
+ * @param {string} areaDirectory
+ */
+function checkPrerequisites(areaDirectory) {
+  if (!existsSync(path.join(SERVER_DIRECTORY, 'node_modules/@swc-node'))) {
+    exitWithMessage(
+      "The server's packages are missing. Run: npm ci --prefix packages/server"
+    );
+  }
+  if (!existsSync(path.join(areaDirectory, 'graph.json'))) {
+    exitWithMessage(
+      `AREA_DIRECTORY (${areaDirectory}) is not a built area. Build one with: npm run area:build -- INPUT OUTPUT`
+    );
+  }
+  const databaseCheck = spawnSync(
+    process.execPath,
+    ['--import', '@swc-node/register/esm-register', 'dev/check-database.ts'],
+    { cwd: SERVER_DIRECTORY, stdio: 'inherit' }
+  );
+  if (databaseCheck.status !== 0) {
+    process.exit(1);
+  }
+}
+
 /** @param {string} url */
 async function waitUntilReachable(url) {
   while (
@@ -54,10 +76,7 @@ const areaDirectory = path.resolve(
   REPOSITORY_ROOT,
   process.env.AREA_DIRECTORY || 'areas/demo'
 );
-const problem = await findServerProblem(areaDirectory);
-if (problem) {
-  exitWithMessage(problem);
-}
+checkPrerequisites(areaDirectory);
 
 const apiPort = await requirePort('PORT', 3000);
 const consolePort = await requirePort('DEV_CONSOLE_PORT', 3001);
@@ -68,14 +87,13 @@ const metroPort = await getPort({
   port: Number(process.env.RCT_METRO_PORT || 8081),
 });
 const env = {
-  DATABASE_URL,
   AREA_DIRECTORY: areaDirectory,
   PORT: apiPort,
   DEV_CONSOLE_PORT: consolePort,
   PREVIEW_PORT: previewPort,
 };
 
-const { result } = concurrently(
+const { commands, result } = concurrently(
   [
     {
       name: 'server',
@@ -96,8 +114,12 @@ const { result } = concurrently(
       env,
     },
   ],
-  { prefixColors: ['auto'], killOthersOn: ['failure'] }
+  { prefixColors: ['auto'] }
 );
+// Only phones need Metro, so the others keep running without it.
+for (const { close } of commands.filter(({ name }) => name !== 'metro')) {
+  close.subscribe(() => commands.forEach(command => command.kill()));
+}
 result.then(
   () => process.exit(0),
   () => process.exit(1)

@@ -137,6 +137,6 @@ export class DevConsole {
     if (!response.ok) {
       throw new Error(`${method} ${path} answered ${response.status}: ${text}`);
     }
-    return text ? JSON.parse(text) : undefined;
+    return JSON.parse(text || 'null');
   }
 }

@@ -5,7 +5,7 @@ import type { JSHandle, Page } from '@playwright/test';
 import type { PreviewPhone } from '../../packages/mobile/dev/preview/PreviewPhone';
 import type { Coordinate } from '../../packages/mobile/src/platform/map';
 import type { PermissionStatus } from '../../packages/mobile/src/platform/types';
-import { STORAGE_FORMAT_VERSION } from '../../packages/mobile/src/stores/persistedStore';
+import type { DevConsole } from './DevConsole';
 import type { Rider } from './Rider';
 
 export interface OpenAppOptions {
@@ -15,19 +15,25 @@ export interface OpenAppOptions {
   locationPermission?: PermissionStatus;
 }
 
+/** In format version 1, which every later app must still read. */
 function serializeStore(state: object): string {
-  return JSON.stringify({ state, version: STORAGE_FORMAT_VERSION });
+  return JSON.stringify({ state, version: 1 });
 }
 
 export class Phone {
-  constructor(private readonly page: Page) {}
+  constructor(
+    private readonly page: Page,
+    private readonly devConsole: DevConsole
+  ) {}
 
   async openApp({
     rider,
     locationPermission = rider ? 'granted' : 'undetermined',
   }: OpenAppOptions = {}): Promise<void> {
+    const { location } = await this.devConsole.getTestLogin();
     const items = {
       'preview.phoneSettings': JSON.stringify({
+        location,
         locationPermission:
           locationPermission === 'denied' ? 'denied' : 'granted',
         notificationPermission: rider ? 'granted' : 'undetermined',
@@ -118,7 +124,10 @@ export class Phone {
   }
 
   private async waitForPhone() {
-    const handle = await this.page.waitForFunction(() => window.previewPhone);
+    // In a wide window the app runs in a frame.
+    const handle = await this.page.waitForFunction(
+      () => (window.frames[0] ?? window).previewPhone
+    );
     return handle as JSHandle<PreviewPhone>;
   }
 }

@@ -1,13 +1,10 @@
 // A rider who acts through the API, to arrange a test and to check its result.
 
 import { randomUUID } from 'node:crypto';
+import { expect } from '@playwright/test';
 import createClient, { type Client } from 'openapi-fetch';
 
 import type { Coordinate } from '../../packages/mobile/src/platform/map';
-import {
-  formatCoordinate,
-  unwrapResult,
-} from '../../packages/mobile/src/services/client';
 import type { paths } from '../../packages/mobile/src/services/schema';
 import type {
   Place,
@@ -33,6 +30,18 @@ export interface RiderOptions {
   hasSavedPlace?: boolean;
 }
 
+async function getBody<Body>(
+  pendingResult: Promise<{ data?: Body; error?: unknown; response: Response }>
+): Promise<Body> {
+  const { data, error, response } = await pendingResult;
+  expect(error, `error from ${response.url}`).toBeUndefined();
+  return data as Body;
+}
+
+function formatCoordinate({ lat, lng }: Coordinate): string {
+  return `${lat},${lng}`;
+}
+
 export function createUniqueEmail(): string {
   return `rider-${randomUUID().slice(0, 8)}@example.org`;
 }
@@ -44,7 +53,7 @@ export async function findTrip(
 ): Promise<Trip> {
   const api = createClient<paths>({ baseUrl: apiUrl });
   const findPlace = (coordinate: Coordinate) =>
-    unwrapResult(
+    getBody(
       api.GET('/places/reverse', {
         params: { query: { coordinate: formatCoordinate(coordinate) } },
       })
@@ -52,7 +61,7 @@ export async function findTrip(
   const { location } = await devConsole.getTestLogin();
   const getOffset = ({ lat, lng }: Coordinate) =>
     Math.hypot(lat - location.lat, lng - location.lng);
-  const stops = await unwrapResult(api.GET('/stops'));
+  const stops = await getBody(api.GET('/stops'));
   const farthestStop = stops.reduce((farthest, stop) =>
     getOffset(stop) > getOffset(farthest) ? stop : farthest
   );
@@ -81,12 +90,12 @@ export class Rider {
 
   addCard(cardNumber: string) {
     const body = createCardDetails(cardNumber, new Date());
-    return unwrapResult(this.api.POST('/payment-methods', { body }));
+    return getBody(this.api.POST('/payment-methods', { body }));
   }
 
   savePlace(label: string, { name, lat, lng }: Place) {
     const body = { label, address: name, lat, lng };
-    return unwrapResult(this.api.POST('/saved-places', { body }));
+    return getBody(this.api.POST('/saved-places', { body }));
   }
 
   /** Books the first offer for the trip. */
@@ -97,7 +106,7 @@ export class Rider {
       to: formatCoordinate(destination),
       passengers: 1,
     };
-    const [offer] = await unwrapResult(
+    const [offer] = await getBody(
       this.api.GET('/offers', { params: { query } })
     );
     if (!offer) {
@@ -108,18 +117,16 @@ export class Rider {
       originAddress: origin.name,
       destAddress: destination.name,
     };
-    return unwrapResult(this.api.POST('/rides', { body }));
+    return getBody(this.api.POST('/rides', { body }));
   }
 
   getRide(id: string): Promise<Ride> {
-    return unwrapResult(
-      this.api.GET('/rides/{id}', { params: { path: { id } } })
-    );
+    return getBody(this.api.GET('/rides/{id}', { params: { path: { id } } }));
   }
 
   /** Newest first. */
   async listRides(): Promise<Ride[]> {
-    return (await unwrapResult(this.api.GET('/rides'))).rides;
+    return (await getBody(this.api.GET('/rides'))).rides;
   }
 
   async getNewestRide(): Promise<Ride> {
@@ -140,22 +147,20 @@ export async function signUpRider(
 ): Promise<Rider> {
   const api = createClient<paths>({ baseUrl: apiUrl });
   const email = createUniqueEmail();
-  await unwrapResult(
-    api.POST('/auth/code', { body: { email, language: 'en' } })
-  );
+  await getBody(api.POST('/auth/code', { body: { email, language: 'en' } }));
   const code = await devConsole.waitForSignInCode(email);
-  const session = await unwrapResult(
+  const session = await getBody(
     api.POST('/auth/verify', { body: { email, code } })
   );
 
   const rider = new Rider(apiUrl, session, trip);
-  const { termsVersion } = await unwrapResult(api.GET('/area'));
+  const { termsVersion } = await getBody(api.GET('/area'));
   const body = {
     name: 'Test Rider',
     phone: '+493023125000',
     acceptedTermsVersion: termsVersion,
   };
-  await unwrapResult(rider.api.PATCH('/me', { body }));
+  await getBody(rider.api.PATCH('/me', { body }));
   if (cardNumber) {
     await rider.addCard(cardNumber);
   }

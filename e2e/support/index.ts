@@ -84,9 +84,8 @@ export const test = base.extend<TestFixtures, WorkerFixtures>({
       await testInfo.attach('server log', { body: serverLog });
     }
   },
-  // Depends on `devConsole`, so that the server runs and has been reset.
-  phone: ({ page, devConsole: _devConsole }, provide) =>
-    provide(new Phone(page)),
+  phone: ({ page, devConsole }, provide) =>
+    provide(new Phone(page, devConsole)),
   trip: async ({ server, devConsole }, provide) =>
     provide(await findTrip(server.apiUrl, devConsole)),
   createRider: ({ server, devConsole, trip }, provide) =>

@@ -9,17 +9,16 @@ import getPort from 'get-port';
 import pg from 'pg';
 
 import {
-  DATABASE_URL,
-  REPOSITORY_ROOT,
-  SERVER_DIRECTORY,
-} from '../../scripts/server-prerequisites.mjs';
+  dropDatabase,
+  replaceDatabaseName,
+} from '../../packages/server/dev/database-admin';
+import { applyDefaults } from '../../packages/server/dev/default-environment';
 
-export const AREA_DIRECTORY = path.resolve(
+const REPOSITORY_ROOT = path.resolve(import.meta.dirname, '../..');
+const AREA_DIRECTORY = path.resolve(
   REPOSITORY_ROOT,
   process.env.E2E_AREA_DIRECTORY ?? 'areas/demo'
 );
-
-const UNLIMITED_RATE = '100000';
 
 export interface ServerPorts {
   PORT: string;
@@ -78,12 +77,6 @@ async function startProcess({
   };
 }
 
-function getDatabaseUrl(databaseName: string): string {
-  const url = new URL(DATABASE_URL);
-  url.pathname = databaseName;
-  return url.href;
-}
-
 export async function queryDatabase(
   databaseUrl: string,
   sql: string,
@@ -108,13 +101,11 @@ export async function findFreePorts(): Promise<ServerPorts> {
 
 export async function startDevServer(ports: ServerPorts) {
   const databaseName = `ortolo_e2e_${randomUUID().replaceAll('-', '')}`;
-  const databaseUrl = getDatabaseUrl(databaseName);
+  const databaseUrl = replaceDatabaseName(
+    applyDefaults(process.env).DATABASE_URL,
+    databaseName
+  );
   const consoleUrl = `http://127.0.0.1:${ports.DEV_CONSOLE_PORT}`;
-  const dropDatabase = () =>
-    queryDatabase(
-      getDatabaseUrl('postgres'),
-      `DROP DATABASE IF EXISTS ${databaseName} WITH (FORCE)`
-    );
 
   const server = await startProcess({
     nodeArguments: [
@@ -122,18 +113,11 @@ export async function startDevServer(ports: ServerPorts) {
       '@swc-node/register/esm-register',
       'dev/main.ts',
     ],
-    cwd: SERVER_DIRECTORY,
-    env: {
-      ...ports,
-      DATABASE_URL: databaseUrl,
-      RATE_LIMIT_PER_MINUTE: UNLIMITED_RATE,
-      OFFER_RATE_LIMIT_PER_MINUTE: UNLIMITED_RATE,
-      AUTH_RATE_LIMIT_PER_MINUTE: UNLIMITED_RATE,
-      USER_RATE_LIMIT_PER_MINUTE: UNLIMITED_RATE,
-    },
+    cwd: path.join(REPOSITORY_ROOT, 'packages/server'),
+    env: { ...ports, DATABASE_URL: databaseUrl },
     readinessUrl: `${consoleUrl}/test-login`,
   }).catch(async (error: unknown) => {
-    await dropDatabase();
+    await dropDatabase(databaseUrl);
     throw error;
   });
 
@@ -144,7 +128,7 @@ export async function startDevServer(ports: ServerPorts) {
     takeOutput: server.takeOutput,
     async stop() {
       await server.stop();
-      await dropDatabase();
+      await dropDatabase(databaseUrl);
     },
   };
 }

@@ -41,10 +41,16 @@ body,
   -webkit-font-smoothing: antialiased;
 }
 
+/* Text and TextInput. On a phone they shrink only when their style says so,
+   and then also below the width of their longest word. */
+:where([dir='auto']) {
+  flex-shrink: 0;
+  min-width: 0;
+  max-width: 100%;
+}
+
 input,
 textarea {
-  /* On a phone, a field has neither an intrinsic width nor a focus ring. */
-  min-width: 0;
   outline: none;
 }
 

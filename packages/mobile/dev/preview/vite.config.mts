@@ -41,6 +41,8 @@ export default defineConfig({
   resolve: {
     alias: [{ find: /^react-native$/, replacement: 'react-native-web' }],
     extensions,
+    // Without `jsnext:main`, which would load a second moment without locales.
+    mainFields: ['browser', 'module'],
   },
   oxc: { jsx: { runtime: 'automatic' } },
   optimizeDeps: {

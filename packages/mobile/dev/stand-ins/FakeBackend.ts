@@ -105,7 +105,7 @@ export class FakeBackend {
 
   /** Removes the override of `route`. */
   restoreRoute(route: Route): void {
-    delete this.overriddenRoutes[route];
+    this.overriddenRoutes[route] = undefined;
   }
 
   setOffline(isOffline: boolean): void {

@@ -26,7 +26,7 @@ export type ResponseBody<R extends Route> =
       { 200: JsonContent<infer Body> } | { 201: JsonContent<infer Body> };
   }
     ? Body
-    : void;
+    : undefined;
 
 export type RequestBody<R extends Route> =
   Operation<R> extends { requestBody: JsonContent<infer Body> }

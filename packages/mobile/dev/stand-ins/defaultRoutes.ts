@@ -9,7 +9,7 @@ import type { RouteTable } from './backendRoutes';
 
 const MAX_PLACE_COUNT = 8;
 
-function sendNoContent(): void {}
+function sendNoContent(): undefined {}
 
 function createPublicRoutes(data: BackendData): RouteTable {
   return {

@@ -28,7 +28,7 @@ export function setAppState(status: AppStateStatus): Promise<void> {
 }
 
 /** What the screen reader has been told in this test. */
-export function getAnnouncements(): string[] {
+export function listAnnouncements(): string[] {
   return [
     ...jest.mocked(AccessibilityInfo.announceForAccessibility).mock.calls,
     ...jest.mocked(AccessibilityInfo.announceForAccessibilityWithOptions).mock

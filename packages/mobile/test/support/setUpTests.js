@@ -1,4 +1,5 @@
 // Runs before each test file: fails a test that logs an error or a warning.
+/* global jest, beforeEach, afterEach */
 
 import { format } from 'node:util';
 import { configure } from '@testing-library/react-native';
