@@ -1,4 +1,5 @@
 // Test runner settings. Nest's dependency injection needs decorator metadata.
+import { availableParallelism } from 'node:os';
 import { defineConfig } from 'vitest/config';
 
 export default defineConfig({
@@ -6,6 +7,10 @@ export default defineConfig({
   test: {
     include: ['{src,dev,test,benchmark}/**/*.test.ts'],
     env: { TZ: 'UTC' },
+    // Loading Nest takes seconds, and no test mocks a module.
+    isolate: false,
+    // More workers could exceed PostgreSQL's default of 100 connections.
+    maxWorkers: Math.min(availableParallelism(), 4),
     testTimeout: 60_000,
     hookTimeout: 60_000,
   },

@@ -6,39 +6,24 @@ import {
   type OnModuleDestroy,
 } from '@nestjs/common';
 import { sql } from 'drizzle-orm';
-import {
-  type CronItem,
-  Logger as WorkerLogger,
-  parseCronItems,
-  run,
-  type Runner,
-  type TaskList,
-} from 'graphile-worker';
-import type { Pool } from 'pg';
+import type { CronItem, TaskList } from 'graphile-worker';
 import type { z } from 'zod';
 import { AppConfig } from '../config/app-config.js';
-import { createConnectionPool } from '../database/connection-pool.js';
 import type { Executor } from '../database/database.js';
+import { JobWorker } from './job-worker.js';
 
 /** Payloads hold ids only, so that the queue never contains personal data. */
 export type JobPayload = Record<string, string>;
-
-const CONCURRENT_JOB_COUNT = 2;
 
 @Injectable()
 export class JobQueue implements OnApplicationBootstrap, OnModuleDestroy {
   private readonly logger = new Logger(JobQueue.name);
   private readonly tasks: TaskList = {};
   private readonly cronItems: CronItem[] = [];
-  private readonly pool: Pool;
-  private runner: Runner | undefined;
+  private readonly worker: JobWorker;
 
   constructor(config: AppConfig) {
-    // The worker keeps one more connection for LISTEN.
-    this.pool = createConnectionPool(
-      config.databaseUrl,
-      CONCURRENT_JOB_COUNT + 1
-    );
+    this.worker = new JobWorker(config.databaseUrl, this.tasks, this.cronItems);
   }
 
   /** Call it in `onModuleInit`. A handler that throws is retried with backoff. */
@@ -77,25 +62,11 @@ export class JobQueue implements OnApplicationBootstrap, OnModuleDestroy {
   }
 
   async onApplicationBootstrap(): Promise<void> {
-    this.runner = await run({
-      pgPool: this.pool,
-      concurrency: CONCURRENT_JOB_COUNT,
-      noHandleSignals: true,
-      taskList: this.tasks,
-      parsedCronItems: parseCronItems(this.cronItems),
-      logger: new WorkerLogger(() => (level, message) => {
-        if (['error', 'warning'].includes(level)) {
-          this.logger.warn(message);
-        } else {
-          this.logger.debug(message);
-        }
-      }),
-    });
+    await this.worker.start();
   }
 
   async onModuleDestroy(): Promise<void> {
-    await this.runner?.stop();
-    await this.pool.end();
+    await this.worker.stop();
   }
 
   // graphile-worker stores and logs a failure's message, which can contain

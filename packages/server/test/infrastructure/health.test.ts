@@ -1,28 +1,11 @@
 // GET /health, through a database outage.
 import { expect, test } from 'vitest';
-import { replaceDatabaseName } from '../../dev/database-admin.js';
+import { setDatabaseAvailable } from '../support/database-outage.js';
 import { drainJobs } from '../support/jobs.js';
-import { queryDatabase } from '../support/test-database.js';
 import { useTestSystem } from '../support/test-system.js';
 import { waitUntil } from '../support/wait-until.js';
 
 const system = useTestSystem();
-
-async function setDatabaseAvailable(isAvailable) {
-  const name = new URL(system.databaseUrl).pathname.slice(1);
-  const maintenanceUrl = replaceDatabaseName(system.databaseUrl, 'postgres');
-  await queryDatabase(
-    maintenanceUrl,
-    `alter database ${name} allow_connections ${isAvailable}`
-  );
-  if (!isAvailable) {
-    await queryDatabase(
-      maintenanceUrl,
-      'select pg_terminate_backend(pid) from pg_stat_activity where datname = $1',
-      [name]
-    );
-  }
-}
 
 function waitForHealthStatus(expectedStatus) {
   return waitUntil(async () => {
@@ -32,9 +15,9 @@ function waitForHealthStatus(expectedStatus) {
 }
 
 async function simulateOutage() {
-  await setDatabaseAvailable(false);
+  await setDatabaseAvailable(system.databaseUrl, false);
   const response = await waitForHealthStatus(503);
-  await setDatabaseAvailable(true);
+  await setDatabaseAvailable(system.databaseUrl, true);
   await waitForHealthStatus(200);
   return response;
 }

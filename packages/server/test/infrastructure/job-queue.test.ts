@@ -3,8 +3,10 @@ import { beforeEach, expect, test, vi } from 'vitest';
 import { z } from 'zod';
 import { Database } from '../../src/database/database.js';
 import { JobQueue } from '../../src/jobs/job-queue.js';
+import { setDatabaseAvailable } from '../support/database-outage.js';
 import { drainJobs } from '../support/jobs.js';
 import { useTestSystem } from '../support/test-system.js';
+import { waitUntil } from '../support/wait-until.js';
 
 const TASK_NAME = 'test_task';
 
@@ -55,4 +57,19 @@ test("a failed job stays queued without the error's text", async () => {
   expect(jobs).toEqual([
     { last_error: expect.not.stringContaining('Confidential') },
   ]);
+});
+
+test('the worker restarts after the database was lost during a job', async () => {
+  handleJob.mockImplementationOnce(() =>
+    setDatabaseAvailable(system.databaseUrl, false)
+  );
+  await queue.enqueue(database, TASK_NAME, { id: '4' });
+  await waitUntil(() =>
+    system.logs.some(entry => entry.msg === 'The job worker exited')
+  );
+  await setDatabaseAvailable(system.databaseUrl, true);
+
+  await queue.enqueue(database, TASK_NAME, { id: '5' });
+
+  await waitUntil(() => handleJob.mock.calls.some(([{ id }]) => id === '5'));
 });
