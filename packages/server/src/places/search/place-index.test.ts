@@ -127,6 +127,8 @@ describe('word order and additions', () => {
     ['Lindenstraße 4, 853', 'Lindenstraße 4'],
     ['Neustadt, Lindenstraße 4', 'Lindenstraße 4'],
     ['Lindenstraße 4, 85300 Neustadt, Deutschland', 'Lindenstraße 4'],
+    ['Lidenstraße 4, Neustadt, Germany', 'Lindenstraße 4'],
+    ['Lindenstraße 4 Hinterhaus', 'Lindenstraße 4'],
     ['Firma Beispiel, Lindenstraße 4', 'Lindenstraße 4'],
   ])('finds "%s" as %s', expectFirstResult);
 

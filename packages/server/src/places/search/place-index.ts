@@ -24,6 +24,9 @@ const MAX_RESULT_COUNT = 8;
 const MAX_WORD_COUNT = 10;
 const MAX_HOUSE_NUMBER_COUNT = 2;
 
+/** Ends an address that was copied from a map or a contact card. */
+const TRAILING_COUNTRY_PATTERN = /[,\n]\s*(deutschland|germany)\s*$/i;
+
 /** Ranks the addresses of a street below every named place when no number is typed. */
 const UNNUMBERED_ADDRESS_COST = 1000;
 
@@ -129,7 +132,9 @@ export class PlaceIndex {
 
   /** Returns the best places for `query`. Of equal matches, the nearest to `proximity` is first. */
   searchPlaces(query: string, proximity = this.centroid): PlaceRecord[] {
-    const interpretations = interpretQuery(query);
+    const interpretations = interpretQuery(
+      query.replace(TRAILING_COUNTRY_PATTERN, '')
+    );
     const findSpan = this.nameIndex.createCachedLookup();
     const costs: CostsByPlace = new Map();
     for (const pass of PASSES) {
