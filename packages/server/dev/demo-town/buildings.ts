@@ -40,7 +40,7 @@ interface BuildingType {
 const BUILDING_TYPES = {
   townhouse: { width: [8, 17], depth: [11, 21], setback: [1, 1], gap: [0, 0] },
   apartments: { width: [18, 42], depth: [11, 15], setback: [2, 4], gap: [4, 9] },
-  house: { width: [9, 15], depth: [9, 13], setback: [3, 8], gap: [6, 12] },
+  house: { width: [10, 17], depth: [10, 14], setback: [3, 8], gap: [6, 11] },
   terrace: { width: [22, 36], depth: [10, 11], setback: [4, 6], gap: [6, 9] },
   warehouse: { width: [28, 85], depth: [22, 52], setback: [7, 16], gap: [10, 24] },
 } satisfies Record<string, BuildingType>;

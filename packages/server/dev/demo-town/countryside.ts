@@ -15,7 +15,8 @@ import { Random } from './random.js';
 import type { Town } from './town.js';
 
 const REGION = parsePoints('-9500,-4500 4500,-9500 9500,4500 -4500,9500');
-const MAP_RADIUS_M = 6200;
+const MAP_RADIUS_M = 5800;
+const TRACK_RADIUS_M = 4200;
 
 /** Returns smooth noise from -1 to 1 with features of about `scale` metres. */
 function sampleNoise([x, y]: Point, scale: number): number {
@@ -29,11 +30,11 @@ function sampleNoise([x, y]: Point, scale: number): number {
 }
 
 /** Bends straight parcel edges, equally for the parcels on both sides. */
-function warpLine(line: Point[]): Point[] {
+function warpLine(line: Point[], step: number): Point[] {
   const points = line.slice(1).flatMap((end, index) => {
-    const count = Math.ceil(measureDistance(line[index], end) / 70);
-    return Array.from({ length: count }, (_, step) =>
-      interpolatePoint(line[index], end, (step + 1) / count)
+    const count = Math.ceil(measureDistance(line[index], end) / step);
+    return Array.from({ length: count }, (_, sample) =>
+      interpolatePoint(line[index], end, (sample + 1) / count)
     );
   });
   return [line[0], ...points].map(([x, y]) => [
@@ -42,39 +43,80 @@ function warpLine(line: Point[]): Point[] {
   ]);
 }
 
+export interface FieldPlan {
+  parcels: Point[][];
+  tracks: Point[][];
+}
+
 /** Halves a quadrilateral across its longer side until it is field-sized. */
-function splitParcel(corners: Point[], random: Random): Point[][] {
+function splitParcel(corners: Point[], plan: FieldPlan, random: Random): void {
   const [first, second, third, fourth] = corners;
   const isWide =
     measureDistance(first, second) > measureDistance(second, third);
   const [a, b, c, d] = isWide ? corners : [second, third, fourth, first];
-  if (measureDistance(a, b) < random.drawNumber(150, 380)) return [corners];
+  const length = measureDistance(a, b);
+  if (length < random.drawNumber(130, 340)) {
+    plan.parcels.push(warpLine(closeRing(corners), 70).slice(1));
+    return;
+  }
   const ratio = random.drawNumber(0.35, 0.65);
   const start = interpolatePoint(a, b, ratio);
   const end = interpolatePoint(d, c, ratio + random.drawNumber(-0.08, 0.08));
-  return [
-    ...splitParcel([a, start, end, d], random),
-    ...splitParcel([start, b, c, end], random),
-  ];
+  if (length > random.drawNumber(500, 1100)) {
+    plan.tracks.push(warpLine([start, end], 30));
+  }
+  splitParcel([a, start, end, d], plan, random);
+  splitParcel([start, b, c, end], plan, random);
 }
 
-function addParcel(town: Town, corners: Point[], random: Random): void {
-  const ring = warpLine(closeRing(corners)).slice(1);
+export function planFields(): FieldPlan {
+  const plan = { parcels: [], tracks: [] };
+  splitParcel(REGION, plan, new Random(11_548));
+  return plan;
+}
+
+function isWithinRadius(point: Point, radius: number): boolean {
+  return point.every(value => Math.abs(value) < radius);
+}
+
+/** Adds the stretches of the planned tracks that run through open country. */
+export function addTracks({ network, grid }: Town, plan: FieldPlan): void {
+  for (const track of plan.tracks) {
+    const stretches: Point[][] = [[]];
+    for (const point of track) {
+      const isOpenCountry =
+        isWithinRadius(point, TRACK_RADIUS_M) &&
+        !findDistrict(point) &&
+        !grid.isPointMarked(point, RESERVED);
+      if (isOpenCountry) stretches.at(-1)?.push(point);
+      else stretches.push([]);
+    }
+    for (const points of stretches.filter(({ length }) => length > 8)) {
+      network.addStreet({ points, tags: { highway: 'track' } });
+    }
+  }
+}
+
+function addParcel(town: Town, ring: Point[], random: Random): void {
   const center = findCentroid(ring);
-  if (center.some(value => Math.abs(value) > MAP_RADIUS_M)) return;
+  if (!isWithinRadius(center, MAP_RADIUS_M)) return;
   if (findDistrict(center) || town.grid.isRingMarked(ring, BUILT)) return;
 
-  const woodiness = sampleNoise(center, 640) + random.drawNumber(-0.12, 0.12);
-  const isRiparian = town.grid.isRingMarked(ring, RESERVED);
-  if (woodiness > 0.3) {
+  const woodiness =
+    0.7 * sampleNoise(center, 640) +
+    0.5 * sampleNoise(center, 210) +
+    random.drawNumber(-0.08, 0.08);
+  const isNearWoodOrWater =
+    woodiness > 0.1 || town.grid.isRingMarked(ring, RESERVED);
+  if (woodiness > 0.26) {
     town.collector.addArea(ring, { landuse: 'forest' });
-  } else if (random.drawBoolean(isRiparian || woodiness > 0.15 ? 0.6 : 0.16)) {
+  } else if (random.drawBoolean(isNearWoodOrWater ? 0.65 : 0.12)) {
     town.collector.addArea(ring, { landuse: 'meadow' });
   }
 }
 
 function addLawns({ network, grid, collector }: Town, random: Random): void {
-  for (let attempt = 0; attempt < 5000; attempt++) {
+  for (let attempt = 0; attempt < 16_000; attempt++) {
     const vertex = random.drawItem(network.vertices);
     const point: Point = [
       vertex.point[0] + random.drawNumber(-70, 70),
@@ -92,10 +134,8 @@ function addLawns({ network, grid, collector }: Town, random: Random): void {
   }
 }
 
-export function addCountryside(town: Town): void {
+export function addGreenery(town: Town, plan: FieldPlan): void {
   const random = new Random(85_299);
-  for (const corners of splitParcel(REGION, random)) {
-    addParcel(town, corners, random);
-  }
+  for (const ring of plan.parcels) addParcel(town, ring, random);
   addLawns(town, random);
 }

@@ -3,7 +3,7 @@ import type { MultiPolygon } from 'geojson';
 import type { OsmElement } from '../../src/area-import/osm/elements.js';
 import { toPosition } from '../../src/area/geometry.js';
 import { placeBuildings } from './buildings.js';
-import { addCountryside } from './countryside.js';
+import { addGreenery, addTracks, planFields } from './countryside.js';
 import { ElementCollector, toCoordinate } from './element-collector.js';
 import { growStreets } from './grow-streets.js';
 import { BOUNDARY } from './layout/terrain.js';
@@ -32,12 +32,14 @@ export function generateTown(): {
   addRoads(town);
   const landmarks = placeLandmarks(town);
   growStreets(town);
+  const fieldPlan = planFields();
+  addTracks(town, fieldPlan);
   addStreetWays(town);
   for (const street of town.network.streets) {
     town.grid.markLine(street.points, getCorridorWidth(street), PAVED);
   }
   addBuildings(town, [...landmarks, ...placeBuildings(town)]);
-  addCountryside(town);
+  addGreenery(town, fieldPlan);
   addTransitStops(town);
   addPlaceNames(town);
 

@@ -22,9 +22,9 @@ import type { Town } from './town.js';
 
 /** The least distance between parallel streets. */
 const SPACINGS_M: Record<DistrictStyle, number> = {
-  oldTown: 46,
-  urban: 66,
-  suburban: 58,
+  oldTown: 60,
+  urban: 72,
+  suburban: 62,
   commercial: 125,
 };
 
@@ -33,7 +33,7 @@ const PASSES = [
   { spacingFactor: 2, minStepCount: 22, deadEndProbability: 0 },
   { spacingFactor: 1.3, minStepCount: 16, deadEndProbability: 0.01 },
   { spacingFactor: 1, minStepCount: 12, deadEndProbability: 0.03 },
-  { spacingFactor: 1, minStepCount: 6, deadEndProbability: 0.3 },
+  { spacingFactor: 1, minStepCount: 6, deadEndProbability: 0.5 },
 ];
 const MAX_STEP_COUNT = 55;
 const BEND_STEP_COUNT = 4;

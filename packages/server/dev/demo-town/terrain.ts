@@ -1,4 +1,5 @@
 // Adds the river, streams, railway and open spaces, and reserves their land.
+import type { OsmTags } from '../../src/area-import/osm/elements.js';
 import { DISTRICTS } from './layout/districts.js';
 import {
   MARKET_SQUARE,
@@ -92,12 +93,17 @@ function addRailway({ collector, grid }: Town): void {
   grid.markRing(hall, RESERVED);
 }
 
+/** Lakes and woods have an uneven edge; laid-out grounds keep their corners. */
+function shapeOutline(corners: Point[], tags: OsmTags): Point[] {
+  const isForest = tags.landuse === 'forest';
+  if (!isForest && !tags.natural) return corners;
+  const curve = sampleCurve(closeRing(corners), isForest ? 45 : 12);
+  return meanderLine(curve.slice(1), 0, isForest ? 45 : 7);
+}
+
 function addOpenSpaces({ collector, grid }: Town): void {
   for (const { tags, outline } of OPEN_SPACES) {
-    const corners = parsePoints(outline);
-    const ring = tags.natural
-      ? sampleCurve(closeRing(corners), 12).slice(1)
-      : corners;
+    const ring = shapeOutline(parsePoints(outline), tags);
     collector.addArea(ring, tags);
     grid.markRing(ring, RESERVED);
   }

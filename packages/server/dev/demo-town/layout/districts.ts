@@ -27,7 +27,7 @@ export const TOWN_DISTRICTS: District[] = [
     name: 'Altstadt',
     labelPoint: [20, 160],
     style: 'oldTown',
-    outline: parsePoints('-250,-210 -325,-120 -350,-10 -330,100 -270,190 -155,262 -20,290 120,275 240,220 325,130 360,20 340,-100 270,-200 155,-262 20,-280 -125,-268'),
+    outline: parsePoints('-250,-210 -345,-135 -350,-10 -305,85 -270,190 -150,235 -20,290 130,300 240,220 290,115 360,20 350,-125 270,-200 150,-240 20,-280 -130,-285'),
     streetNames: 'Weber Schmied Bäcker Metzger Färber Hafner Kloster Salz Brunnen Turm Korn Sattler Glocken Münz Seiler Lebzelter Schäffler Waag Zinn Engel Hirsch Löwen Kronen Pfarr'.split(' ').map(stem => `${stem}gasse`),
   },
   {

@@ -53,7 +53,7 @@ export const OPEN_SPACES: { tags: OsmTags; outline: string }[] = [
   },
   {
     tags: { leisure: 'park', name: 'Hofgarten' },
-    outline: '-250,215 -140,285 -35,312 -20,420 -150,440 -290,345',
+    outline: '-250,215 -145,258 -35,308 -20,420 -150,440 -290,345',
   },
   {
     tags: { landuse: 'cemetery', name: 'Alter Friedhof' },
