@@ -34,7 +34,7 @@ export async function importArea(
 
   reportProgress('Resolving ways and multipolygons');
   const dataset = buildDataset(input.elements, skipLog);
-  checkBoundary(dataset, boundary);
+  const warnings = checkBoundary(dataset, boundary);
 
   reportProgress('Extracting places');
   const places = extractPlaces(dataset, context);
@@ -81,5 +81,6 @@ export async function importArea(
     stopCount: stops.length,
     stopCoverage,
     skipCountsByReason: skipLog.countsByReason,
+    warnings,
   };
 }

@@ -9,6 +9,7 @@ export interface ImportSummary {
   stopCount: number;
   stopCoverage: StopCoverage[];
   skipCountsByReason: Map<string, number>;
+  warnings: string[];
 }
 
 const PLACE_LABELS: Record<PlaceKind, string> = {
@@ -47,5 +48,6 @@ export function formatSummary(summary: ImportSummary): string {
     ),
     skipLines.length > 0 ? 'Skipped:' : 'Skipped nothing.',
     ...skipLines,
+    ...summary.warnings.map(warning => `Warning: ${warning}`),
   ].join('\n');
 }

@@ -65,7 +65,7 @@ function listSections(graph: StreetGraph, path: Path, shape: Shape): Section[] {
     offsetM += Math.abs(leg.endM - leg.startM);
     const section = { streetName: name, isStairs, startM, endM: offsetM };
     const entryVertex = leg.startM < leg.endM ? startVertex : endVertex;
-    const isJunction = graph.getEdgesAt(entryVertex).length > 2;
+    const isJunction = graph.topology.listArcs(entryVertex).length > 2;
     const previous = sections.at(-1);
     if (
       previous?.streetName === name &&

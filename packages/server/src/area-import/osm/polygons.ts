@@ -54,21 +54,27 @@ function measureRing(nodes: OsmNode[]): Ring {
   return { nodes, signedArea: doubleArea / 2, centroid };
 }
 
+/** Removes the line that continues `chain` from `lines`, and returns its further nodes. */
+function takeContinuation(chain: OsmNode[], lines: OsmNode[][]): OsmNode[] {
+  const endNode = chain.at(-1);
+  const line = lines.find(
+    nodes => nodes[0] === endNode || nodes.at(-1) === endNode
+  );
+  if (!line) return [];
+  lines.splice(lines.indexOf(line), 1);
+  return (line[0] === endNode ? line : line.toReversed()).slice(1);
+}
+
 /** Joins `lines` at shared end nodes, and drops chains that stay open. */
 function joinRings(lines: OsmNode[][]): Ring[] {
   const remainingLines = [...lines];
   const rings: Ring[] = [];
-  for (let chain = remainingLines.pop(); chain; chain = remainingLines.pop()) {
+  for (let line = remainingLines.pop(); line; line = remainingLines.pop()) {
+    const chain = [...line];
     while (!isClosedRing(chain)) {
-      const endNode: OsmNode | undefined = chain.at(-1);
-      const nextLine: OsmNode[] | undefined = remainingLines.find(
-        line => line[0] === endNode || line.at(-1) === endNode
-      );
-      if (!nextLine) break;
-      remainingLines.splice(remainingLines.indexOf(nextLine), 1);
-      const orientedLine =
-        nextLine[0] === endNode ? nextLine : nextLine.toReversed();
-      chain = chain.concat(orientedLine.slice(1));
+      const continuation = takeContinuation(chain, remainingLines);
+      if (continuation.length === 0) break;
+      chain.push(...continuation);
     }
     if (isClosedRing(chain)) rings.push(measureRing(chain));
   }

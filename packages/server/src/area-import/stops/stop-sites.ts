@@ -82,7 +82,9 @@ export function listCornerSites(
   { graph, getTags }: Streets,
   kerbside: Kerbside
 ): StopSite[] {
-  return [...graph.edgesByVertex].flatMap(([vertex, edges]) => {
+  const vertices = [...Array(graph.topology.vertexCount).keys()];
+  return vertices.flatMap(vertex => {
+    const edges = graph.listEdgesAt(vertex);
     const streetNames = edges
       .filter(edge => isRoad(getTags(edge)))
       .flatMap(edge => edge.record.name ?? []);

@@ -2,6 +2,7 @@
 import { bbox } from '@turf/bbox';
 import type { MultiPolygon } from 'geojson';
 import { LocalProjection, type Coordinate } from '../../area/geometry.js';
+import { getElement } from '../../common/get-element.js';
 import {
   encodeGeometry,
   StreetGraph,
@@ -32,8 +33,17 @@ export interface Streets {
   getTags: (edge: StreetEdge) => OsmTags;
 }
 
+/** The part of a way between two vertices. */
+interface WaySection {
+  tags: OsmTags;
+  nodes: OsmNode[];
+  start: OsmNode;
+  end: OsmNode;
+}
+
 // A route between two points of the service area may leave it by this much.
 const BOUNDARY_MARGIN_M = 3000;
+const STRIP_HEIGHT_DEGREES = 0.004;
 
 function isObstacle({ tags }: OsmLine): boolean {
   const isObstacleType =
@@ -92,8 +102,7 @@ function findVertexNodes(ways: OsmLine[]): Set<OsmNode> {
 }
 
 function createEdge(
-  tags: OsmTags,
-  nodes: OsmNode[],
+  { tags, nodes }: WaySection,
   startVertex: number,
   endVertex: number
 ): EdgeRecord {
@@ -116,6 +125,39 @@ function createEdge(
   };
 }
 
+function splitWays(ways: OsmLine[]): WaySection[] {
+  const vertexNodes = findVertexNodes(ways);
+  const sections: WaySection[] = [];
+  for (const { tags, nodes: wayNodes } of ways) {
+    const nodes =
+      getCarDirection(tags) === 'backward' ? wayNodes.toReversed() : wayNodes;
+    let startIndex = 0;
+    nodes.forEach((end, index) => {
+      if (index === 0 || !vertexNodes.has(end)) return;
+      const start = getElement(nodes, startIndex);
+      sections.push({
+        tags,
+        start,
+        end,
+        nodes: nodes.slice(startIndex, index + 1),
+      });
+      startIndex = index;
+    });
+  }
+  return sections;
+}
+
+/** Orders by strips from south to north, and within a strip from west to east. */
+function compareByLocation(
+  { start: left }: WaySection,
+  { start: right }: WaySection
+): number {
+  const stripDifference =
+    Math.floor(left.lat / STRIP_HEIGHT_DEGREES) -
+    Math.floor(right.lat / STRIP_HEIGHT_DEGREES);
+  return stripDifference || left.lng - right.lng;
+}
+
 export function extractStreets(
   dataset: OsmDataset,
   boundary: MultiPolygon
@@ -124,35 +166,25 @@ export function extractStreets(
   const ways = nearbyLines.filter(
     ({ tags }) => allowsFoot(tags) || allowsCar(tags)
   );
-  const verticesByNode = new Map(
-    [...findVertexNodes(ways)].map((node, vertex) => [node, vertex])
+  // Neighbours on the map become neighbours in memory, which speeds up searches.
+  const sections = splitWays(ways).sort(compareByLocation);
+
+  const verticesByNode = new Map<OsmNode, number>();
+  const assignVertex = (node: OsmNode) => {
+    const vertex = verticesByNode.get(node) ?? verticesByNode.size;
+    verticesByNode.set(node, vertex);
+    return vertex;
+  };
+  const edges = sections.map(section =>
+    createEdge(section, assignVertex(section.start), assignVertex(section.end))
   );
-
-  const tagsByRecord = new Map<EdgeRecord, OsmTags>();
-  for (const { tags, nodes: wayNodes } of ways) {
-    const nodes =
-      getCarDirection(tags) === 'backward' ? wayNodes.toReversed() : wayNodes;
-    let start: { index: number; vertex: number } | undefined;
-    nodes.forEach((node, index) => {
-      const vertex = verticesByNode.get(node);
-      if (vertex === undefined) return;
-      if (start) {
-        const edgeNodes = nodes.slice(start.index, index + 1);
-        tagsByRecord.set(
-          createEdge(tags, edgeNodes, start.vertex, vertex),
-          tags
-        );
-      }
-      start = { index, vertex };
-    });
-  }
-
   const obstacles = nearbyLines
     .filter(isObstacle)
     .map(line => encodeGeometry(line.nodes));
-  const data = { origin, edges: [...tagsByRecord.keys()], obstacles };
+
+  const data = { origin, edges, obstacles };
   const graph = new StreetGraph(data);
-  const getTags = (edge: StreetEdge) => tagsByRecord.get(edge.record) ?? {};
+  const getTags = (edge: StreetEdge) => getElement(sections, edge.id).tags;
   nameSidepaths(graph.edges, getTags);
   return { data, graph, getTags };
 }

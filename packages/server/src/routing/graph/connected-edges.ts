@@ -1,66 +1,81 @@
 // Tells the connected street network from isolated paths and one-way traps.
-import type { Arc, Vertex } from './arcs.js';
-import type { StreetEdge } from './street-graph.js';
+import { getElement } from '../../common/get-element.js';
+import type { StreetEdge, StreetGraph } from './street-graph.js';
+import { getEdgeId, reverseArc, type Topology } from './topology.js';
 
 interface Component {
-  edges: Set<StreetEdge>;
+  edges: StreetEdge[];
   lengthM: number;
 }
 
-function collectVertices(
-  root: Vertex,
-  listNeighbours: (vertex: Vertex) => Vertex[],
-  isAllowed: (vertex: Vertex) => boolean
-): Set<Vertex> {
+type ArcPredicate = (arc: number) => boolean;
+
+function collectReachableVertices(
+  topology: Topology,
+  root: number,
+  canFollow: ArcPredicate
+): Set<number> {
   const vertices = new Set([root]);
   // A Set iterator also visits the vertices that are added meanwhile.
   for (const vertex of vertices) {
-    for (const neighbour of listNeighbours(vertex)) {
-      if (isAllowed(neighbour)) vertices.add(neighbour);
+    for (const arc of topology.listArcs(vertex)) {
+      if (canFollow(arc)) vertices.add(topology.getHead(arc));
     }
   }
   return vertices;
 }
 
-function createComponent(vertices: Set<Vertex>): Component {
-  const edges = new Set(
-    [...vertices]
-      .flatMap(vertex => vertex.outgoingArcs)
-      .filter(arc => vertices.has(arc.head))
-      .map(arc => arc.edge)
-  );
-  const lengthM = [...edges].reduce((sum, edge) => sum + edge.lengthM, 0);
-  return { edges, lengthM };
+function createComponent(
+  { topology, edges }: StreetGraph,
+  vertices: Set<number>,
+  isOpen: ArcPredicate
+): Component {
+  const edgeIds = new Set<number>();
+  for (const vertex of vertices) {
+    for (const arc of topology.listArcs(vertex)) {
+      if (isOpen(arc) && vertices.has(topology.getHead(arc)))
+        edgeIds.add(getEdgeId(arc));
+    }
+  }
+  const componentEdges = [...edgeIds].map(edgeId => getElement(edges, edgeId));
+  const lengthM = componentEdges.reduce((sum, edge) => sum + edge.lengthM, 0);
+  return { edges: componentEdges, lengthM };
 }
 
 /** A vertex's component consists of its descendants that are also its ancestors. */
-function findStronglyConnectedComponents(arcs: Arc[]): Component[] {
+function findStronglyConnectedComponents(
+  graph: StreetGraph,
+  isOpen: ArcPredicate
+): Component[] {
+  const { topology } = graph;
   const components: Component[] = [];
-  const unassignedVertices = new Set(arcs.map(arc => arc.tail));
-  for (const root of unassignedVertices) {
-    const descendants = collectVertices(
+  const assignedVertices = new Set<number>();
+  for (let root = 0; root < topology.vertexCount; root++) {
+    if (assignedVertices.has(root)) continue;
+    const descendants = collectReachableVertices(
+      topology,
       root,
-      vertex => vertex.outgoingArcs.map(arc => arc.head),
-      vertex => unassignedVertices.has(vertex)
+      arc => isOpen(arc) && !assignedVertices.has(topology.getHead(arc))
     );
-    const vertices = collectVertices(
+    const vertices = collectReachableVertices(
+      topology,
       root,
-      vertex => vertex.incomingArcs.map(arc => arc.tail),
-      vertex => descendants.has(vertex)
+      arc => isOpen(reverseArc(arc)) && descendants.has(topology.getHead(arc))
     );
-    for (const vertex of vertices) unassignedVertices.delete(vertex);
-    components.push(createComponent(vertices));
+    for (const vertex of vertices) assignedVertices.add(vertex);
+    components.push(createComponent(graph, vertices, isOpen));
   }
   return components;
 }
 
 /** Returns the edges of the longest component, and of others of at least `minComponentLengthM`. */
 export function findConnectedEdges(
-  arcs: Arc[],
+  graph: StreetGraph,
+  isOpen: ArcPredicate,
   minComponentLengthM: number
 ): StreetEdge[] {
-  return findStronglyConnectedComponents(arcs)
+  return findStronglyConnectedComponents(graph, isOpen)
     .sort((left, right) => right.lengthM - left.lengthM)
     .filter(({ lengthM }, rank) => rank === 0 || lengthM >= minComponentLengthM)
-    .flatMap(({ edges }) => [...edges]);
+    .flatMap(({ edges }) => edges);
 }

@@ -1,11 +1,18 @@
 // The one shortest-path search: Dijkstra's algorithm from one source to many
 // targets, which becomes A* for a single target.
 import FlatQueue from 'flatqueue';
-import type { Arc, Vertex } from './arcs.js';
+import { getElement } from '../../common/get-element.js';
 import type { Path, PathLeg } from './path.js';
+import type { Label, SearchLabels } from './search-labels.js';
 import { measurePlanarDistance } from './shape.js';
-import type { StreetEdge } from './street-graph.js';
-import type { Snap } from './travel-network.js';
+import {
+  getArc,
+  getEdgeId,
+  isForwardArc,
+  NONE,
+  type Topology,
+} from './topology.js';
+import type { Snap, TravelNetwork } from './travel-network.js';
 
 export type PathTo<Target extends Snap> = Path & { target: Target };
 
@@ -13,125 +20,139 @@ export type PathTo<Target extends Snap> = Path & { target: Target };
 export class TargetSet<Target extends Snap> {
   /** The target, if there is just one. */
   readonly goal: Target | undefined;
-  private readonly targetsByEdge = new Map<StreetEdge, Target[]>();
+  readonly targetsByEdgeId = new Map<number, Target[]>();
 
   constructor(targets: Target[]) {
     this.goal = targets.length === 1 ? targets[0] : undefined;
     for (const target of targets) {
-      const edgeTargets = this.targetsByEdge.get(target.edge) ?? [];
-      this.targetsByEdge.set(target.edge, [...edgeTargets, target]);
+      const edgeTargets = this.targetsByEdgeId.get(target.edge.id) ?? [];
+      this.targetsByEdgeId.set(target.edge.id, [...edgeTargets, target]);
     }
   }
-
-  getTargetsOn(edge: StreetEdge): Target[] | undefined {
-    // The comparison spares a search for one goal nearly all lookups.
-    const canMatch = !this.goal || this.goal.edge === edge;
-    return canMatch ? this.targetsByEdge.get(edge) : undefined;
-  }
-}
-
-/** The cheapest known way to a target, like the label of a vertex. */
-interface Arrival {
-  cost: number;
-  lengthM: number;
-  arc: Arc;
-  followsSource: boolean;
-}
-
-/** Converts between an offset on the edge and the distance from the tail of `arc`. */
-function orientOffset(arc: Arc, offsetM: number): number {
-  return arc.isForward ? offsetM : arc.lengthM - offsetM;
 }
 
 class PathSearch<Target extends Snap> {
-  private static lastId = 0;
-  private readonly id = ++PathSearch.lastId;
-  private readonly queue = new FlatQueue<Vertex>();
-  private readonly arrivals = new Map<Target, Arrival>();
+  private readonly network: TravelNetwork;
+  private readonly topology: Topology;
+  private readonly labels: SearchLabels;
+  private readonly queue = new FlatQueue<number>();
+  private readonly targetLabels = new Map<Target, Label>();
   private goalCost = Infinity;
 
   constructor(
     private readonly source: Snap,
     private readonly targets: TargetSet<Target>,
     private readonly maxLengthM: number
-  ) {}
+  ) {
+    this.network = source.network;
+    this.topology = source.network.graph.topology;
+    this.labels = source.network.labels;
+  }
 
   findPaths(): PathTo<Target>[] {
-    for (const arc of this.source.network.getArcs(this.source.edge)) {
-      this.relaxArc(arc, true);
+    const { source, topology, labels, queue } = this;
+    labels.clear();
+    for (const isForward of [true, false]) {
+      const arc = getArc(source.edge.id, isForward);
+      const entryM = this.orientOffset(arc, source.point.offsetM);
+      this.relaxArc(arc, NONE, entryM, 0, source.distanceM);
     }
-    while ((this.queue.peekValue() ?? Infinity) < this.goalCost) {
-      const vertex = this.queue.pop();
-      if (!vertex || vertex.isSettled) continue;
-      vertex.isSettled = true;
-      for (const arc of vertex.outgoingArcs) this.relaxArc(arc, false);
+    while ((queue.peekValue() ?? Infinity) < this.goalCost) {
+      const vertex = queue.pop();
+      if (vertex === undefined || labels.isSettled(vertex)) continue;
+      labels.settleVertex(vertex);
+      const { cost, lengthM } = labels.getLabel(vertex);
+      for (
+        let arc = topology.getFirstArc(vertex);
+        arc !== NONE;
+        arc = topology.getNextArc(arc)
+      ) {
+        this.relaxArc(arc, vertex, 0, cost, lengthM);
+      }
     }
-    return [...this.arrivals]
-      .filter(([, arrival]) => arrival.lengthM <= this.maxLengthM)
-      .map(([target, arrival]) => this.buildPath(target, arrival))
+    return [...this.targetLabels]
+      .filter(([, label]) => label.lengthM <= this.maxLengthM)
+      .map(([target, label]) => this.buildPath(target, label))
       .sort((left, right) => left.lengthM - right.lengthM);
   }
 
-  /** Follows `arc`, from the source or from its tail, to the targets on it and to its head. */
-  private relaxArc(arc: Arc, followsSource: boolean): void {
-    const { source } = this;
-    const { tail, head, costPerMetre } = arc;
-    const entryM = followsSource ? orientOffset(arc, source.point.offsetM) : 0;
-    const entryCost = followsSource ? 0 : tail.cost;
-    const entryLengthM = followsSource ? source.distanceM : tail.lengthM;
+  /** Enters `arc` at `entryM` from its tail, and follows it to its targets and its head. */
+  private relaxArc(
+    arc: number,
+    parent: number,
+    entryM: number,
+    entryCost: number,
+    entryLengthM: number
+  ): void {
+    const costPerMetre = this.network.getCostPerMetre(arc);
+    if (costPerMetre === Infinity) return;
 
-    for (const target of this.targets.getTargetsOn(arc.edge) ?? []) {
-      const legM = orientOffset(arc, target.point.offsetM) - entryM;
-      const cost = entryCost + legM * costPerMetre;
-      if (legM >= 0 && cost < (this.arrivals.get(target)?.cost ?? Infinity)) {
+    const targets = this.targets.targetsByEdgeId.get(getEdgeId(arc));
+    if (targets) {
+      for (const target of targets) {
+        const legM = this.orientOffset(arc, target.point.offsetM) - entryM;
+        const cost = entryCost + legM * costPerMetre;
         const lengthM = entryLengthM + legM + target.distanceM;
-        this.arrivals.set(target, { cost, lengthM, arc, followsSource });
-        if (target === this.targets.goal) this.goalCost = cost;
+        if (legM >= 0) this.labelTarget(target, { cost, lengthM, arc, parent });
       }
     }
 
-    const cost = entryCost + (arc.lengthM - entryM) * costPerMetre;
-    const lengthM = entryLengthM + arc.lengthM - entryM;
-    const isLabelled = head.searchId === this.id;
-    if (isLabelled && (head.isSettled || head.cost <= cost)) return;
-    if (lengthM > this.maxLengthM) return;
-    head.searchId = this.id;
-    head.cost = cost;
-    head.lengthM = lengthM;
-    head.parentArc = arc;
-    head.followsSource = followsSource;
-    head.isSettled = false;
-    this.queue.push(head, cost + this.estimateRemainingCost(head));
+    const head = this.topology.getHead(arc);
+    const legM = this.topology.getLengthM(arc) - entryM;
+    const cost = entryCost + legM * costPerMetre;
+    const lengthM = entryLengthM + legM;
+    const isImprovement =
+      cost < this.labels.getCost(head) && lengthM <= this.maxLengthM;
+    // Nothing lies beyond a dead end, and driveways make them common.
+    if (isImprovement && !this.topology.isDeadEnd(head)) {
+      this.labels.setLabel(head, { cost, lengthM, arc, parent });
+      this.queue.push(head, cost + this.estimateRemainingCost(head));
+    }
+  }
+
+  private labelTarget(target: Target, label: Label): void {
+    if (label.cost >= (this.targetLabels.get(target)?.cost ?? Infinity)) return;
+    this.targetLabels.set(target, label);
+    if (target === this.targets.goal) this.goalCost = label.cost;
   }
 
   /** A lower bound of the cost from `vertex` to the goal; 0 without a goal. */
-  private estimateRemainingCost(vertex: Vertex): number {
+  private estimateRemainingCost(vertex: number): number {
     const { goal } = this.targets;
     if (!goal) return 0;
-    return (
-      measurePlanarDistance(vertex, goal.point) * goal.network.minCostPerMetre
+    const distanceM = measurePlanarDistance(
+      this.topology.getPoint(vertex),
+      goal.point
     );
+    return distanceM * this.network.minCostPerMetre;
   }
 
-  private buildPath(target: Target, arrival: Arrival): PathTo<Target> {
+  /** Converts an offset on the edge of `arc` to the distance from its tail. */
+  private orientOffset(arc: number, offsetM: number): number {
+    return isForwardArc(arc)
+      ? offsetM
+      : this.topology.getLengthM(arc) - offsetM;
+  }
+
+  private buildPath(target: Target, targetLabel: Label): PathTo<Target> {
     const { source } = this;
     const legs: PathLeg[] = [];
-    let arc: Arc | null = arrival.arc;
-    let followsSource = arrival.followsSource;
-    while (arc) {
+    for (
+      let label = targetLabel;
+      ;
+      label = this.labels.getLabel(label.parent)
+    ) {
+      const edge = getElement(this.network.graph.edges, getEdgeId(label.arc));
+      const tailM = isForwardArc(label.arc) ? 0 : edge.lengthM;
       legs.push({
-        edge: arc.edge,
-        startM: followsSource ? source.point.offsetM : orientOffset(arc, 0),
+        edge,
+        startM: label.parent === NONE ? source.point.offsetM : tailM,
         endM:
-          legs.length === 0
-            ? target.point.offsetM
-            : orientOffset(arc, arc.lengthM),
+          label === targetLabel ? target.point.offsetM : edge.lengthM - tailM,
       });
-      const tail: Vertex = arc.tail;
-      arc = followsSource ? null : tail.parentArc;
-      followsSource = tail.followsSource;
+      if (label.parent === NONE) break;
     }
-    const { cost, lengthM } = arrival;
+    const { cost, lengthM } = targetLabel;
     return { source, target, legs: legs.reverse(), cost, lengthM };
   }
 }

@@ -61,13 +61,11 @@ export class ShapeIndex<Item extends { shape: Shape }> {
 
   constructor(items: Item[]) {
     this.segments = items.flatMap(item =>
-      item.shape
-        .slice(1)
-        .map((end, index) => ({
-          item,
-          start: getElement(item.shape, index),
-          end,
-        }))
+      item.shape.slice(1).map((end, index) => ({
+        item,
+        start: getElement(item.shape, index),
+        end,
+      }))
     );
     if (this.segments.length === 0) return;
     this.tree = new Flatbush(this.segments.length);

@@ -1,8 +1,10 @@
 // The area's one street graph: the format of graph.json and its in-memory form.
 import polyline from '@mapbox/polyline';
 import { LocalProjection, type Coordinate } from '../../area/geometry.js';
+import { getElement } from '../../common/get-element.js';
 import { ShapeIndex } from './shape-index.js';
 import { createShape, getShapeLength, type Shape } from './shape.js';
+import { getEdgeId, Topology } from './topology.js';
 
 /** A section of a street or path between two vertices. */
 export interface EdgeRecord {
@@ -41,6 +43,8 @@ export function encodeGeometry(coordinates: Coordinate[]): string {
 }
 
 export interface StreetEdge {
+  /** The index in `StreetGraph.edges`. */
+  id: number;
   record: EdgeRecord;
   shape: Shape;
   lengthM: number;
@@ -49,27 +53,25 @@ export interface StreetEdge {
 export class StreetGraph {
   readonly projection: LocalProjection;
   readonly edges: StreetEdge[];
-  readonly edgesByVertex = new Map<number, StreetEdge[]>();
+  readonly topology: Topology;
   readonly obstacles: ShapeIndex<{ shape: Shape }>;
 
   constructor({ origin, edges, obstacles }: StreetGraphData) {
     this.projection = new LocalProjection(origin);
-    this.edges = edges.map(record => {
+    this.edges = edges.map((record, id) => {
       const shape = this.decodeShape(record.geometry);
-      return { record, shape, lengthM: getShapeLength(shape) };
+      return { id, record, shape, lengthM: getShapeLength(shape) };
     });
-    for (const edge of this.edges) {
-      for (const vertex of [edge.record.startVertex, edge.record.endVertex]) {
-        this.edgesByVertex.set(vertex, [...this.getEdgesAt(vertex), edge]);
-      }
-    }
+    this.topology = new Topology(this.edges);
     this.obstacles = new ShapeIndex(
       obstacles.map(geometry => ({ shape: this.decodeShape(geometry) }))
     );
   }
 
-  getEdgesAt(vertex: number): StreetEdge[] {
-    return this.edgesByVertex.get(vertex) ?? [];
+  listEdgesAt(vertex: number): StreetEdge[] {
+    return this.topology
+      .listArcs(vertex)
+      .map(arc => getElement(this.edges, getEdgeId(arc)));
   }
 
   private decodeShape(geometry: string): Shape {

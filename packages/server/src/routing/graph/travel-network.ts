@@ -1,11 +1,12 @@
 // The street graph as one travel profile sees it: its connected edges, and the
 // way onto them from any coordinate.
 import type { Coordinate, PlanarPoint } from '../../area/geometry.js';
-import { buildArcs, type Arc } from './arcs.js';
 import { findConnectedEdges } from './connected-edges.js';
+import { SearchLabels } from './search-labels.js';
 import { ShapeIndex } from './shape-index.js';
 import type { ShapePoint } from './shape.js';
 import type { StreetEdge, StreetGraph } from './street-graph.js';
+import { getArc } from './topology.js';
 import type { TravelProfile } from './travel-profiles.js';
 
 /** A location and the point of an edge at which it joins a network. */
@@ -28,27 +29,42 @@ const ON_EDGE_DISTANCE_M = 8;
 
 export class TravelNetwork {
   readonly connectedEdges: StreetEdge[];
-  readonly minCostPerMetre: number = Infinity;
-  private readonly arcsByEdge = new Map<StreetEdge, Arc[]>();
+  readonly minCostPerMetre: number;
+  readonly labels: SearchLabels;
+  private readonly costPerMetreByArc: Float64Array;
   private readonly edgeIndex: ShapeIndex<StreetEdge>;
 
   constructor(
     readonly graph: StreetGraph,
     profile: TravelProfile
   ) {
-    const arcs = buildArcs(graph.edges, profile);
-    for (const arc of arcs) {
-      this.arcsByEdge.set(arc.edge, [...this.getArcs(arc.edge), arc]);
-      this.minCostPerMetre = Math.min(this.minCostPerMetre, arc.costPerMetre);
+    this.labels = new SearchLabels(graph.topology.vertexCount);
+    this.costPerMetreByArc = new Float64Array(2 * graph.edges.length);
+    for (const { id, record } of graph.edges) {
+      for (const isForward of [true, false]) {
+        this.costPerMetreByArc[getArc(id, isForward)] = profile.getCostPerMetre(
+          record,
+          isForward
+        );
+      }
     }
-    this.connectedEdges = findConnectedEdges(arcs, profile.minComponentLengthM);
+    this.minCostPerMetre = this.costPerMetreByArc.reduce(
+      (minCost, cost) => Math.min(minCost, cost),
+      Infinity
+    );
+    this.connectedEdges = findConnectedEdges(
+      graph,
+      arc => this.getCostPerMetre(arc) < Infinity,
+      profile.minComponentLengthM
+    );
     this.edgeIndex = new ShapeIndex(
       this.connectedEdges.filter(edge => !edge.record.isTunnel)
     );
   }
 
-  getArcs(edge: StreetEdge): Arc[] {
-    return this.arcsByEdge.get(edge) ?? [];
+  /** Returns Infinity for a closed arc. */
+  getCostPerMetre(arc: number): number {
+    return this.costPerMetreByArc[arc] ?? Infinity;
   }
 
   /** Finds the nearest connected edge that is not behind an obstacle. */
