@@ -3,6 +3,8 @@
 import type { Ref } from 'react';
 import { StyleSheet, Text, type TextProps, type TextStyle } from 'react-native';
 
+import { hyphenateStreetNames } from '../helpers/hyphenation';
+import { useIsLargeText } from '../hooks/useIsLargeText';
 import { typography, useTheme, type ThemeColors } from '../theme';
 
 export type TextVariant = keyof typeof typography;
@@ -26,9 +28,11 @@ export function AppText({
   color = 'text',
   align,
   style,
+  children,
   ...props
 }: AppTextProps) {
   const { colors } = useTheme();
+  const isLargeText = useIsLargeText();
   return (
     <Text
       maxFontSizeMultiplier={MAX_FONT_SCALES[variant] ?? 2}
@@ -37,8 +41,13 @@ export function AppText({
         { color: colors[color], textAlign: align },
         style,
       ]}
+      android_hyphenationFrequency={isLargeText ? 'normal' : 'none'}
       {...props}
-    />
+    >
+      {isLargeText && typeof children === 'string'
+        ? hyphenateStreetNames(children)
+        : children}
+    </Text>
   );
 }
 

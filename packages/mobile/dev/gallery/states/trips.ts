@@ -62,6 +62,7 @@ export const states: GalleryState[] = [
           ? new Promise(() => undefined)
           : { rides: createPastRides(), nextCursor: 'next' }
       ),
+    interact: ({ t, waitForText }) => waitForText(t('trips.status.cancelled')),
   },
   {
     id: 'trips-error',
@@ -126,7 +127,6 @@ export const states: GalleryState[] = [
         .getState()
         .addRating({ rideId: RIDE_ID, rating: { stars: 4 } });
     },
-    interact: ({ t, scrollToText }) => scrollToText(t('trips.rating.queued')),
   },
   {
     id: 'trip-detail-loading',

@@ -80,9 +80,7 @@ function TripEndRow({ end, name }: TripEndRowProps) {
   return (
     <View style={styles.end}>
       <TripEndIcon end={end} />
-      <AppText numberOfLines={2} style={styles.endName}>
-        {name}
-      </AppText>
+      <AppText style={styles.endName}>{name}</AppText>
     </View>
   );
 }

@@ -42,7 +42,11 @@ export function TripPayment({ ride }: TripPaymentProps) {
 }
 
 function Receipts({ ride }: TripPaymentProps) {
-  const { data: receipts, error, refetch } = useReceipts(ride.id);
+  const {
+    data: receipts,
+    failureReason: error,
+    refetch,
+  } = useReceipts(ride.id);
   if (receipts) {
     return receipts.map(receipt => (
       <ReceiptCard key={receipt.id} receipt={receipt} payment={ride.payment} />
