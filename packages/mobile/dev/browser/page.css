@@ -41,6 +41,10 @@ p {
   color: var(--secondary-text);
 }
 
+strong {
+  font-weight: 600;
+}
+
 a {
   color: var(--accent);
   font-weight: 600;
@@ -104,7 +108,7 @@ button:disabled {
 .phone-frame {
   flex: none;
   width: 390px;
-  height: 844px;
+  height: clamp(670px, 100vh - 50px, 844px);
   border: 9px solid light-dark(#17171a, #39393e);
   border-radius: 55px;
   background: var(--card);

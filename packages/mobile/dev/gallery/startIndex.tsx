@@ -44,7 +44,7 @@ function IndexPage() {
           />
           <ChoiceRow
             label="Screen"
-            choices={{ '390 × 844': 'regular', '320 × 568': 'small' }}
+            choices={{ Regular: 'regular', Small: 'small' }}
             value={screenSize}
             onChange={setScreenSize}
           />

@@ -6,6 +6,7 @@ export interface TestLogin {
   email: string;
   /** A point inside the loaded area from which a ride can be booked. */
   location: Coordinate;
+  testCards: { cardNumber: string; description: string }[];
 }
 
 /** @returns `null` while the server is down. */

@@ -13,18 +13,30 @@ export interface PhoneSettings {
 }
 
 const STORAGE_KEY = 'preview.phoneSettings';
+const TEST_LOCATION_KEY = 'preview.testLocation';
+
+/** The test location differs from area to area. */
+function hasAreaChanged(testLocation: Coordinate): boolean {
+  const previousJson = localStorage.getItem(TEST_LOCATION_KEY);
+  const json = JSON.stringify(testLocation);
+  localStorage.setItem(TEST_LOCATION_KEY, json);
+  return previousJson !== null && previousJson !== json;
+}
 
 export async function loadPhoneSettings(): Promise<PhoneSettings> {
-  const testLogin = await fetchTestLogin();
-  const stored = JSON.parse(localStorage.getItem(STORAGE_KEY) ?? 'null');
-  const defaults: PhoneSettings = {
-    location: testLogin?.location ?? null,
+  const settings: PhoneSettings = {
+    location: null,
     locationPermission: 'granted',
     notificationPermission: 'undetermined',
     isOffline: false,
     fontScale: 1,
+    ...JSON.parse(localStorage.getItem(STORAGE_KEY) ?? '{}'),
   };
-  return { ...defaults, ...stored };
+  const testLogin = await fetchTestLogin();
+  if (testLogin && (hasAreaChanged(testLogin.location) || !settings.location)) {
+    settings.location = testLogin.location;
+  }
+  return settings;
 }
 
 export function savePhoneSettings(settings: PhoneSettings): void {

@@ -25,9 +25,12 @@ function createNetworkError(): TypeError {
 /** Like `fetch`, rejects when the request is aborted. */
 function rejectOnAbort(signal: AbortSignal): Promise<never> {
   return new Promise((_resolve, reject) => {
-    signal.addEventListener('abort', () =>
-      reject(Object.assign(new Error('Aborted'), { name: 'AbortError' }))
-    );
+    const rejectRequest = () =>
+      reject(Object.assign(new Error('Aborted'), { name: 'AbortError' }));
+    if (signal.aborted) {
+      rejectRequest();
+    }
+    signal.addEventListener('abort', rejectRequest);
   });
 }
 

@@ -33,7 +33,7 @@ export function PhoneCard({
       />
       <ChoiceRow<ScreenSize>
         label="Screen"
-        choices={{ '390 × 844': 'regular', '320 × 568': 'small' }}
+        choices={{ Regular: 'regular', Small: 'small' }}
         value={screenSize}
         onChange={onScreenSizeChange}
       />

@@ -6,6 +6,7 @@ import {
   fetchNewestCode,
   fetchTestLogin,
   type SignInCode,
+  type TestLogin,
 } from '../consoleClient';
 
 const POLL_INTERVAL_MS = 1000;
@@ -29,12 +30,12 @@ function CopyButton({ text }: { text: string }) {
 }
 
 export function TestLoginCard() {
-  const [email, setEmail] = useState<string>();
+  const [testLogin, setTestLogin] = useState<TestLogin | null>(null);
   const [signInCode, setSignInCode] = useState<SignInCode | null>(null);
 
   useEffect(() => {
     const pollConsole = async () => {
-      setEmail((await fetchTestLogin())?.email);
+      setTestLogin(await fetchTestLogin());
       setSignInCode(await fetchNewestCode());
     };
     void pollConsole();
@@ -45,11 +46,11 @@ export function TestLoginCard() {
   return (
     <section>
       <h2>Test login</h2>
-      {email ? (
+      {testLogin ? (
         <ol>
           <li>
             Sign in with this address.
-            <CopyButton text={email} />
+            <CopyButton text={testLogin.email} />
           </li>
           <li>
             {signInCode ? (
@@ -65,6 +66,17 @@ export function TestLoginCard() {
         </ol>
       ) : (
         <p>Waiting for the server.</p>
+      )}
+      {testLogin && (
+        <details>
+          <summary>Test cards</summary>
+          {testLogin.testCards.map(({ cardNumber, description }) => (
+            <p key={cardNumber}>
+              {description}
+              <CopyButton text={cardNumber} />
+            </p>
+          ))}
+        </details>
       )}
     </section>
   );

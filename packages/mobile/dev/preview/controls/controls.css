@@ -45,6 +45,16 @@
   overflow-wrap: anywhere;
 }
 
+.cards summary {
+  color: var(--accent);
+  font-weight: 600;
+  cursor: pointer;
+}
+
+.cards details p {
+  margin-top: 10px;
+}
+
 .copy {
   display: flex;
   justify-content: space-between;
