@@ -1,5 +1,6 @@
 // The phone's services as the browser preview provides them.
 
+import { createRideEventPushGateway } from '../../src/native/rideEventPushGateway';
 import type { MapAdapter } from '../../src/platform/map';
 import type {
   KeyValueStorage,
@@ -8,7 +9,6 @@ import type {
 } from '../../src/platform/types';
 import { version } from '../../package.json';
 import { FakeCrashReporter } from '../stand-ins/FakeCrashReporter';
-import { FakePushGateway } from '../stand-ins/FakePushGateway';
 import { FakeSecureStorage } from '../stand-ins/FakeStorage';
 import {
   fetchWhileConnected,
@@ -56,7 +56,7 @@ export function createPreviewPlatform(
     createSocket: options => openSocketWhileConnected(phone.network, options),
     createPushGateway: dependencies => {
       dependencies.onRideSnapshot(ride => phone.observeRide(ride));
-      return new FakePushGateway();
+      return createRideEventPushGateway(dependencies);
     },
     shareFile: downloadFile,
   };

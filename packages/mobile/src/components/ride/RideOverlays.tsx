@@ -1,0 +1,66 @@
+// The routes and markers of a ride in its current phase.
+
+import { useTranslation } from 'react-i18next';
+
+import { getRideDestination, getRideOrigin } from '../../helpers/geometry';
+import { getRidePhase, isBeforeBoarding } from '../../helpers/ride/ridePhase';
+import type { Walk } from '../../helpers/ride/walkProgress';
+import { useFormatter } from '../../hooks/useFormatter';
+import type { Ride } from '../../services/types';
+import { DestinationMarker } from '../map/DestinationMarker';
+import { RiderMarker } from '../map/RiderMarker';
+import { RouteLine } from '../map/RouteLine';
+import { StopMarker } from '../map/StopMarker';
+import { LiveVehicle } from './LiveVehicle';
+import { MapLabel } from './MapLabel';
+
+type RideOverlaysProps = {
+  ride: Ride;
+  walk: Walk;
+};
+
+export function RideOverlays({ ride, walk }: RideOverlaysProps) {
+  if (isBeforeBoarding(ride)) {
+    return <PickupOverlays ride={ride} walk={walk} />;
+  }
+
+  const isDroppedOff = ride.state === 'completed';
+  const finalWalk = isDroppedOff ? walk.route : ride.walkFromStop;
+  return (
+    <>
+      {!isDroppedOff && (
+        <>
+          <RouteLine kind="fadedRide" polyline={ride.routePolyline} />
+          <StopMarker coordinate={ride.pickupStop} isMinor />
+        </>
+      )}
+      <RouteLine kind="walk" polyline={finalWalk.polyline} />
+      <StopMarker coordinate={ride.dropoffStop} />
+      <DestinationMarker coordinate={getRideDestination(ride)} />
+      {ride.state === 'on_board' && <LiveVehicle ride={ride} />}
+      {isDroppedOff && <RiderMarker />}
+    </>
+  );
+}
+
+function PickupOverlays({ ride, walk }: RideOverlaysProps) {
+  const { t } = useTranslation();
+  const { formatTime } = useFormatter();
+  const isWalkFromSouth = getRideOrigin(ride).lat < ride.pickupStop.lat;
+
+  return (
+    <>
+      <RouteLine kind="walk" polyline={walk.route.polyline} />
+      <StopMarker coordinate={ride.pickupStop} />
+      {getRidePhase(ride) === 'walk' && (
+        <MapLabel
+          coordinate={ride.pickupStop}
+          text={t('ride.map.yourStop', { time: formatTime(ride.pickupFrom) })}
+          placement={isWalkFromSouth ? 'above' : 'below'}
+        />
+      )}
+      <RiderMarker />
+      <LiveVehicle ride={ride} />
+    </>
+  );
+}
