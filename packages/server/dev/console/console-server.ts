@@ -69,12 +69,10 @@ export function createConsoleServer(
       const { rideId } = request.params;
       const event = rideEventSchema.parse(request.body);
       if (!dispatch.bookings.has(rideId)) {
-        return reply
-          .code(404)
-          .send({
-            code: 'not_found',
-            message: `No booking has rideId ${rideId}`,
-          });
+        return reply.code(404).send({
+          code: 'not_found',
+          message: `No booking has rideId ${rideId}`,
+        });
       }
       return system.sendEvent(rideId, event);
     }

@@ -15,23 +15,19 @@ import {
 
 const MAX_RIDE_COUNT = 20;
 
-const EVENT_BUTTON_ROWS: Record<string, RideEvent>[] = [
-  {
-    'Assign vehicle': { type: 'assign_vehicle' },
-    'Report arrival': { type: 'report_arrival' },
-    'Confirm boarding': { type: 'confirm_boarding' },
-    'Delay 3 min': { type: 'delay_dropoff', delayMinutes: 3 },
-    'Delay 6 min': { type: 'delay_dropoff', delayMinutes: 6 },
-    'Drop off': { type: 'complete_dropoff' },
-  },
-  {
-    'Pause positions': { type: 'pause_positions' },
-    'Resume positions': { type: 'resume_positions' },
-    'Report no-show': { type: 'report_no_show' },
-    'Cancel as operator': { type: 'cancel_booking' },
-    Refund: { type: 'refund_payment' },
-  },
-];
+const EVENT_BY_LABEL: Record<string, RideEvent> = {
+  'Assign vehicle': { type: 'assign_vehicle' },
+  'Report arrival': { type: 'report_arrival' },
+  'Confirm boarding': { type: 'confirm_boarding' },
+  'Delay 3 min': { type: 'delay_dropoff', delayMinutes: 3 },
+  'Delay 6 min': { type: 'delay_dropoff', delayMinutes: 6 },
+  'Drop off': { type: 'complete_dropoff' },
+  'Pause positions': { type: 'pause_positions' },
+  'Resume positions': { type: 'resume_positions' },
+  'Report no-show': { type: 'report_no_show' },
+  'Cancel as operator': { type: 'cancel_booking' },
+  Refund: { type: 'refund_payment' },
+};
 
 const TONE_BY_STATUS: Record<BookingStatus | LedgerEntry['status'], Tone> = {
   booked: 'accent',
@@ -55,22 +51,14 @@ function renderPayment({ amountCents, status }: LedgerEntry): Markup {
   );
 }
 
+/** An active booking keeps every button, so that none moves under the cursor. */
 function renderEventButtons(booking: FakeBooking): Markup[] {
   const path = `/dispatch/rides/${booking.snapshot.rideId}/events`;
-  return EVENT_BUTTON_ROWS.flatMap(row => {
-    const buttons = Object.entries(row);
-    if (!buttons.some(([, event]) => booking.acceptsEvent(event.type))) {
-      return [];
-    }
-    return html`<div class="buttons">
-      ${buttons.map(([label, event]) =>
-        renderActionButton(
-          label,
-          { path, body: event },
-          { isDisabled: !booking.acceptsEvent(event.type) }
-        )
-      )}
-    </div>`;
+  return Object.entries(EVENT_BY_LABEL).flatMap(([label, event]) => {
+    const isDisabled = !booking.acceptsEvent(event.type);
+    return isDisabled && !booking.isActive
+      ? []
+      : renderActionButton(label, { path, body: event }, { isDisabled });
   });
 }
 
@@ -101,7 +89,7 @@ function renderRide(
       ${request.passengers === 1 ? 'passenger' : 'passengers'} ·
       ${vehicle.description} · ${rideId}
     </p>
-    ${renderEventButtons(booking)}
+    <div class="buttons">${renderEventButtons(booking)}</div>
   </article>`;
 }
 

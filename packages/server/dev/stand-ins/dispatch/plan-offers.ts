@@ -32,12 +32,21 @@ const BASE_FARE_CENTS = 350;
 const EXTRA_PASSENGER_FARE_CENTS = 250;
 const MAX_OFFER_COUNT = 3;
 const OFFER_SPACING_MINUTES = 6;
-const PICKUP_WINDOW_MS = 5 * MINUTE_MS;
-const MIN_DRIVE_DURATION_MS = MINUTE_MS;
 
+// The minimum drive keeps the arrival after the end of the pickup window.
 const TIMING_BY_MODE = {
-  automatic: { minLeadMinutes: 2, speedFactor: 4 },
-  manual: { minLeadMinutes: 5, speedFactor: 1 },
+  automatic: {
+    minLeadMinutes: 2,
+    windowMinutes: 1,
+    minDriveMinutes: 1.5,
+    speedFactor: 4,
+  },
+  manual: {
+    minLeadMinutes: 5,
+    windowMinutes: 5,
+    minDriveMinutes: 6,
+    speedFactor: 1,
+  },
 };
 
 /** Pairs each pickup stop with the nearest drop-off stop that differs from it. */
@@ -53,7 +62,8 @@ export function planOffers(
   mode: SimulationMode,
   routing: RoutingService
 ): OfferPlan[] {
-  const { minLeadMinutes, speedFactor } = TIMING_BY_MODE[mode];
+  const { minLeadMinutes, windowMinutes, minDriveMinutes, speedFactor } =
+    TIMING_BY_MODE[mode];
   const stopPairs = pairStops(request);
   const vehicles = findSuitableVehicles(request.mobilityNeeds).slice(
     0,
@@ -75,7 +85,7 @@ export function planOffers(
       leadMinutes * MINUTE_MS
     );
     const driveDurationMs = Math.max(
-      MIN_DRIVE_DURATION_MS,
+      minDriveMinutes * MINUTE_MS,
       Math.round(route.durationSeconds / speedFactor) * SECOND_MS
     );
     const description = descriptions[request.language];
@@ -84,7 +94,10 @@ export function planOffers(
       originStopId: stops.pickupStop.id,
       destStopId: stops.dropoffStop.id,
       pickupFrom: pickupFrom.toISOString(),
-      pickupTo: addMilliseconds(pickupFrom, PICKUP_WINDOW_MS).toISOString(),
+      pickupTo: addMilliseconds(
+        pickupFrom,
+        windowMinutes * MINUTE_MS
+      ).toISOString(),
       arrivalEta: addMilliseconds(
         pickupFrom,
         BOARDING_DURATION_MS + driveDurationMs
