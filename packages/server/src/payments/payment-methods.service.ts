@@ -2,6 +2,7 @@
 import { randomUUID } from 'node:crypto';
 import { Injectable } from '@nestjs/common';
 import { ApiException } from '../common/api-exception.js';
+import { Clock } from '../common/clock.js';
 import { Database, type Transaction } from '../database/database.js';
 import type { PaymentMethodRow } from '../database/schema/payments.js';
 import { ProcessorClient } from '../processor-client/processor-client.service.js';
@@ -16,6 +17,12 @@ import { PaymentMethodsRepository } from './payment-methods.repository.js';
 
 const MAX_PAYMENT_METHOD_COUNT = 10;
 
+/** A card is valid through the last day of its expiry month. */
+function isCardExpired(card: CreatePaymentMethodRequest, now: Date): boolean {
+  // Date.UTC counts months from 0, so this is the month after the expiry.
+  return now.getTime() >= Date.UTC(card.expiryYear, card.expiryMonth);
+}
+
 function getMethod(methods: PaymentMethodRow[], id: string): PaymentMethodRow {
   const method = methods.find(candidate => candidate.id === id);
   if (!method) {
@@ -27,6 +34,7 @@ function getMethod(methods: PaymentMethodRow[], id: string): PaymentMethodRow {
 @Injectable()
 export class PaymentMethodsService {
   constructor(
+    private readonly clock: Clock,
     private readonly database: Database,
     private readonly cardDeletionService: CardDeletionService,
     private readonly processorClient: ProcessorClient,
@@ -54,6 +62,11 @@ export class PaymentMethodsService {
     userId: string,
     request: CreatePaymentMethodRequest
   ): Promise<PaymentMethod> {
+    if (isCardExpired(request, this.clock.now())) {
+      throw new ApiException('declined', 'The card has expired', {
+        reason: 'card_expired',
+      });
+    }
     const result = await this.processorClient.createCard(request);
     if (result.outcome === 'declined') {
       throw new ApiException('declined', 'The processor refused the card', {

@@ -87,17 +87,15 @@ export class PaymentsService {
    * resulting status. It reads the status first, because an earlier call may
    * have taken effect without a response.
    */
-  async settleAtProcessor({
-    id,
-    obligation,
-  }: PaymentRow): Promise<PaymentStatus> {
-    const status =
-      (await this.processorClient.getPaymentStatus(id)) ?? 'pending';
+  async settleAtProcessor(payment: PaymentRow): Promise<PaymentStatus> {
+    const { id, obligation } = payment;
+    const observed = await this.processorClient.getPaymentStatus(id);
+    const status = advanceStatus(payment.status, observed ?? 'pending');
     const action = getSettlementAction(obligation, status);
     if (!action) {
       return status;
     }
-    const result = await this.sendAction(id, action);
+    const result = advanceStatus(status, await this.sendAction(id, action));
     if (getSettlementAction(obligation, result)) {
       throw new Error(
         `The ${action} of payment ${id} left the status ${result}`

@@ -8,7 +8,10 @@ import type { BookingSnapshot } from '../dispatch-client/dispatch-contract.js';
 import { RideWriterService } from '../rides/ride-writer.service.js';
 import { type LeasedRide, RidesRepository } from '../rides/rides.repository.js';
 import { abandonRide } from '../rides/rules/ride-endings.js';
-import { isActiveState, isRideOverdue } from '../rides/rules/ride-policy.js';
+import {
+  getDropoffDeadline,
+  isActiveState,
+} from '../rides/rules/ride-policy.js';
 import {
   applySnapshot,
   getNextPollTime,
@@ -44,7 +47,7 @@ export class DispatchPollHandler implements DueWorkHandler<LeasedRide> {
       const isKnownToDispatch = snapshot !== null;
       if (
         !isActiveState(ride.state) ||
-        (isKnownToDispatch && !isRideOverdue(ride, now))
+        (isKnownToDispatch && now < getDropoffDeadline(ride))
       ) {
         return ride;
       }

@@ -81,9 +81,9 @@ export function isRatingWindowOpen(ride: RideRow, now: Date): boolean {
   return deadline !== null && now <= deadline;
 }
 
-/** Whether two hours have passed since the last drop-off estimate. */
-export function isRideOverdue(ride: RideRow, now: Date): boolean {
-  return now >= addMilliseconds(ride.dropoffEta, MAX_DROPOFF_OVERRUN_MS);
+/** From this time on, a ride that is still active is abandoned. */
+export function getDropoffDeadline(ride: RideRow): Date {
+  return addMilliseconds(ride.dropoffEta, MAX_DROPOFF_OVERRUN_MS);
 }
 
 /** The signed change against the booked drop-off time, from one minute on. */

@@ -10,7 +10,11 @@ import {
   reportNoShow,
 } from './ride-endings.js';
 import { appendEvent, silenceSkippedEvents } from './ride-events.js';
-import { getVehicleWaitEnd, isActiveState } from './ride-policy.js';
+import {
+  getDropoffDeadline,
+  getVehicleWaitEnd,
+  isActiveState,
+} from './ride-policy.js';
 import {
   evaluateApproach,
   evaluateDelay,
@@ -21,6 +25,13 @@ import {
 /** When to poll dispatch if no snapshot arrives until then. */
 export function getNextPollTime(now: Date): Date {
   return addMilliseconds(now, MINUTE_MS);
+}
+
+// The poll also enforces the drop-off deadline, so snapshots cannot defer it further.
+function schedulePoll(ride: RideRow, now: Date): Date {
+  const pollTime = getNextPollTime(now);
+  const deadline = getDropoffDeadline(ride);
+  return pollTime < deadline ? pollTime : deadline;
 }
 
 function selectNewerSnapshot(
@@ -97,7 +108,7 @@ function applyStatus(
     default:
       return {
         ...evaluateDelay(evaluateApproach(ride, now), now),
-        pollDueAt: getNextPollTime(now),
+        pollDueAt: schedulePoll(ride, now),
       };
   }
 }
