@@ -24,27 +24,30 @@ const SECONDS_BY_CLOCK_STEP = {
   '+7 days': 604_800,
 };
 
-function renderTestLogin({ email, savedPlaces, testCards }: TestLogin): Markup {
+function renderTestLogin({ email, savedPlaces }: TestLogin): Markup {
   return html`<section>
-      <h2>Test login</h2>
-      ${renderCopyButton(email)}
-      <p class="hint">
-        The sign-in code arrives in the inbox. This rider has a card and two
-        saved places.
-      </p>
-      ${savedPlaces.map(({ label, address }) => html`<p class="row">${label} <span class="hint">${address}</span></p>`)}
-    </section>
-    <section>
-      <h2>Test cards</h2>
-      ${testCards.map(
-        ({ cardNumber, description }) =>
-          html`<div>
-            ${renderCopyButton(cardNumber, cardNumber.replace(/\d{4}(?=\d)/g, '$& '))}
-            <p class="hint">${description}</p>
-          </div>`
-      )}
-      <p class="hint">Use any future expiry date and any CVC.</p>
-    </section>`;
+    <h2>Test login</h2>
+    ${renderCopyButton(email)}
+    <p class="hint">
+      The sign-in code arrives in the inbox. This rider has a card and two saved
+      places.
+    </p>
+    ${savedPlaces.map(({ label, address }) => html`<p class="row">${label} <span class="hint">${address}</span></p>`)}
+  </section>`;
+}
+
+function renderTestCards({ testCards }: TestLogin): Markup {
+  return html`<section>
+    <h2>Test cards</h2>
+    ${testCards.map(
+      ({ cardNumber, description }) =>
+        html`<div>
+          ${renderCopyButton(cardNumber, cardNumber.replace(/\d{4}(?=\d)/g, '$& '))}
+          <p class="hint">${description}</p>
+        </div>`
+    )}
+    <p class="hint">Use any future expiry date and any CVC.</p>
+  </section>`;
 }
 
 function renderInbox({ inbox, area }: DevSystem): Markup {
@@ -109,7 +112,8 @@ function renderClock({ clock, area }: DevSystem): Markup {
     .toLocaleDateString('en-GB', { timeZone, dateStyle: 'medium' });
   const offset =
     clock.offsetSeconds > 0
-      ? ` · ${clock.offsetSeconds.toLocaleString('en-GB')} s ahead`
+      ? html`<br />${clock.offsetSeconds.toLocaleString('en-GB')} s ahead of
+          system time`
       : '';
   return html`<p class="clock">${formatTime(clock.now(), timeZone)}</p>
     <p class="hint">${date} · ${timeZone}${offset}</p>`;
@@ -202,6 +206,7 @@ export function renderPage(system: DevSystem, testLogin: TestLogin): string {
             </section>
           </div>
           <div class="column">
+            ${renderTestCards(testLogin)}
             <section>
               <h2>Clock</h2>
               <div id="clock" data-live>${renderClock(system)}</div>

@@ -53,7 +53,7 @@ h2 {
 }
 main {
   display: grid;
-  grid-template-columns: 340px 1fr 290px;
+  grid-template-columns: 360px 1fr 320px;
   gap: 16px;
   align-items: start;
 }

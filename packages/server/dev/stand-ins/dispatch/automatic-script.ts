@@ -11,7 +11,7 @@ export interface ScriptStep {
 
 /** The rider sees the walk to the stop for at least this long. */
 const MIN_ASSIGNMENT_DELAY_MS = 30 * SECOND_MS;
-const MAX_APPROACH_DURATION_MS = 75 * SECOND_MS;
+const MAX_APPROACH_DURATION_MS = 2 * MINUTE_MS;
 const POOLING_START_MS = 20 * SECOND_MS;
 const POOLING_DELAY_MINUTES = 1;
 
