@@ -1,5 +1,6 @@
 // Request and response schemas of the offers route.
 import { z } from 'zod';
+import { booleanQuerySchema } from '../common/boolean-query.js';
 import { coordinateQuerySchema } from '../common/coordinate.js';
 import {
   MAX_CHILD_SEAT_COUNT,
@@ -16,14 +17,14 @@ export const offerQuerySchema = z
     from: coordinateQuerySchema,
     to: coordinateQuerySchema,
     passengers: z.coerce.number().int().min(1),
-    requiresWheelchairAccess: z.stringbool().default(false),
+    requiresWheelchairAccess: booleanQuerySchema,
     childSeatCount: z.coerce
       .number()
       .int()
       .min(0)
       .max(MAX_CHILD_SEAT_COUNT)
       .default(0),
-    stepFree: z.stringbool().default(false),
+    stepFree: booleanQuerySchema,
     walkingSpeed: walkingSpeedSchema.default('normal'),
   })
   .refine(query => query.childSeatCount < query.passengers, {

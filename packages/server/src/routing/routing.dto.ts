@@ -1,5 +1,6 @@
 // Request and response schemas of the stop and walking routes.
 import { z } from 'zod';
+import { booleanQuerySchema } from '../common/boolean-query.js';
 import { coordinateQuerySchema } from '../common/coordinate.js';
 import { walkingSpeedSchema } from '../common/mobility-needs.js';
 
@@ -17,7 +18,7 @@ export type VirtualStop = z.infer<typeof virtualStopSchema>;
 export const walkQuerySchema = z.object({
   from: coordinateQuerySchema,
   to: coordinateQuerySchema,
-  stepFree: z.stringbool().default(false),
+  stepFree: booleanQuerySchema,
   walkingSpeed: walkingSpeedSchema.default('normal'),
 });
 
