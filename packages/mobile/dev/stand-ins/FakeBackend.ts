@@ -9,11 +9,12 @@ import type {
   ResponseBody,
   Route,
   RouteHandler,
-  RouteTable,
 } from './backendRoutes';
 import { createDefaultRoutes } from './defaultRoutes';
 import { type ApiErrorDetails, FakeApiFailure } from './FakeApiFailure';
 import { FakeRideStream } from './FakeRideStream';
+
+type UntypedHandler = (request: RecordedRequest) => unknown;
 
 const ID_SEGMENT =
   /\/(?:rides|saved-places|payment-methods)\/(?!active$)([^/]+)/;
@@ -58,7 +59,7 @@ export class FakeBackend {
     return ride ? { type: 'ride', ride } : null;
   });
   private readonly defaultRoutes = createDefaultRoutes(this.data);
-  private overriddenRoutes: RouteTable = {};
+  private readonly overriddenRoutes = new Map<Route, UntypedHandler>();
   private isOffline = false;
   private clockOffsetMs = Date.parse(SERVER_TIME) - Date.now();
 
@@ -81,34 +82,34 @@ export class FakeBackend {
   }
 
   setHandler<R extends Route>(route: R, handler: RouteHandler<R>): void {
-    this.overriddenRoutes = { ...this.overriddenRoutes, [route]: handler };
+    this.overriddenRoutes.set(route, handler as UntypedHandler);
   }
 
   setResponse<R extends Route>(route: R, body: ResponseBody<R>): void {
-    this.setHandler(route, () => body);
+    this.overriddenRoutes.set(route, () => body);
   }
 
   failRoute(route: Route, status: number, details: ApiErrorDetails): void {
-    this.setHandler(route, () => {
+    this.overriddenRoutes.set(route, () => {
       throw new FakeApiFailure(status, details);
     });
   }
 
   /** Requests to `route` get no response until the app aborts them. */
   hangRoute(route: Route): void {
-    this.setHandler(route, () => new Promise<never>(() => {}));
+    this.overriddenRoutes.set(route, () => new Promise<never>(() => {}));
   }
 
   /** Requests to `route` fail like a lost connection. */
   disconnectRoute(route: Route): void {
-    this.setHandler(route, () => {
+    this.overriddenRoutes.set(route, () => {
       throw createNetworkError();
     });
   }
 
   /** Removes the override of `route`. */
   restoreRoute(route: Route): void {
-    this.overriddenRoutes[route] = undefined;
+    this.overriddenRoutes.delete(route);
   }
 
   setOffline(isOffline: boolean): void {
@@ -136,13 +137,14 @@ export class FakeBackend {
 
   private async handleRequest(request: RecordedRequest): Promise<Response> {
     const { route } = request;
-    const handler = this.overriddenRoutes[route] ?? this.defaultRoutes[route];
+    const handler =
+      this.overriddenRoutes.get(route) ?? this.defaultRoutes[route];
     if (!handler) {
       console.error(`FakeBackend has no handler for ${route}.`);
       throw createNetworkError();
     }
     try {
-      const body = await (handler as RouteHandler<Route>)(request);
+      const body = await (handler as UntypedHandler)(request);
       return this.createResponse(body === undefined ? 204 : 200, body);
     } catch (error) {
       if (error instanceof FakeApiFailure) {

@@ -43,8 +43,11 @@ export interface RecordedRequest<R extends Route = Route> {
   body: RequestBody<R>;
 }
 
-export type RouteHandler<R extends Route> = (
-  request: RecordedRequest<R>
-) => ResponseBody<R> | Promise<ResponseBody<R>>;
+export type RouteHandler<R extends Route> =
+  ResponseBody<R> extends undefined
+    ? (request: RecordedRequest<R>) => void
+    : (
+        request: RecordedRequest<R>
+      ) => ResponseBody<R> | Promise<ResponseBody<R>>;
 
 export type RouteTable = { [R in Route]?: RouteHandler<R> };

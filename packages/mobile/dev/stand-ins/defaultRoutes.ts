@@ -9,7 +9,7 @@ import type { RouteTable } from './backendRoutes';
 
 const MAX_PLACE_COUNT = 8;
 
-function sendNoContent(): undefined {}
+function sendNoContent(): void {}
 
 function createPublicRoutes(data: BackendData): RouteTable {
   return {
