@@ -50,7 +50,8 @@ body,
 }
 
 input,
-textarea {
+textarea,
+[tabindex='-1'] {
   outline: none;
 }
 

@@ -1,5 +1,7 @@
 // Renders one gallery state at a time from the real screens.
 
+import './stateViewer.css';
+
 import { flushSync } from 'react-dom';
 
 import { AppRoot } from '../../src/app/AppRoot';

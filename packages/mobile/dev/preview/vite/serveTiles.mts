@@ -4,6 +4,8 @@ import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 import type { Connect, Plugin } from 'vite';
 
+import { createMiddlewarePlugin } from './createMiddlewarePlugin.mts';
+
 const TILE_PATH = /^\/(manifest\.json|(light|dark)\/\d+\/\d+\/\d+\.png)$/;
 
 export function serveTiles(tileDirectory: string): Plugin {
@@ -23,11 +25,5 @@ export function serveTiles(tileDirectory: string): Plugin {
       () => response.writeHead(204).end()
     );
   };
-  return {
-    name: 'serve-tiles',
-    configureServer: server =>
-      void server.middlewares.use('/tiles', handleRequest),
-    configurePreviewServer: server =>
-      void server.middlewares.use('/tiles', handleRequest),
-  };
+  return createMiddlewarePlugin('/tiles', handleRequest);
 }

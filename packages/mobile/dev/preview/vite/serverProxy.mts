@@ -4,6 +4,8 @@
 import type { ClientRequest } from 'node:http';
 import type { Connect, Plugin, ProxyOptions } from 'vite';
 
+import { createMiddlewarePlugin } from './createMiddlewarePlugin.mts';
+
 /** A browser cannot set headers on a WebSocket, so it sends `?token=`. */
 function moveTokenToHeader(request: ClientRequest): void {
   const [pathname = '', query] = request.path.split('?');
@@ -38,11 +40,5 @@ export function redirectToConsole(consoleUrl: string): Plugin {
   const handleRequest: Connect.SimpleHandleFunction = (_request, response) => {
     response.writeHead(302, { Location: consoleUrl }).end();
   };
-  return {
-    name: 'redirect-to-console',
-    configureServer: server =>
-      void server.middlewares.use('/dev-console', handleRequest),
-    configurePreviewServer: server =>
-      void server.middlewares.use('/dev-console', handleRequest),
-  };
+  return createMiddlewarePlugin('/dev-console', handleRequest);
 }

@@ -1,0 +1,5 @@
+/* A state's simulated input would leave a focus ring, which a phone lacks. */
+
+:focus {
+  outline: none;
+}
