@@ -49,6 +49,7 @@ export async function readExtract(filePath: string): Promise<OsmElement[]> {
         if (element) elements.push(element);
       }
     }
+    if (elements.length === 0) throw new Error('it contains no elements');
   } catch (error) {
     throw new InputError(
       filePath,

@@ -23,34 +23,63 @@ export interface SelectionInput {
 
 type SiteSnap = ItemSnap<StopSite>;
 
+/** A site and the addresses within a short walk of it. */
+interface Catchment {
+  site: SiteSnap;
+  addresses: Snap[];
+}
+
 const MIN_STOP_SPACING_M = 40;
 // A remote location gets a stop of its own only if that saves this much.
 const MIN_SAVED_WALK_M = 100;
 
-/** The chosen sites, which have distinct names and keep their distance. */
-class Selection {
-  readonly sites = new Set<SiteSnap>();
-  private readonly nameKeys = new Set<string>();
-
-  canAdd(site: SiteSnap): boolean {
-    return (
-      !this.nameKeys.has(getNameKey(site)) &&
-      [...this.sites].every(
-        ({ location }) =>
-          measurePlanarDistance(location, site.location) >= MIN_STOP_SPACING_M
-      )
-    );
-  }
-
-  add(site: SiteSnap): void {
-    this.sites.add(site);
-    this.nameKeys.add(getNameKey(site));
-  }
-}
-
 /** "A / B" and "B / A" are the same name to a rider. */
 function getNameKey({ item }: SiteSnap): string {
   return item.name.toLowerCase().split(' / ').sort().join();
+}
+
+/** The chosen sites, which have distinct names and keep their distance. */
+class Selection {
+  private readonly sitesByNameKey = new Map<string, SiteSnap>();
+
+  listSites(): SiteSnap[] {
+    return [...this.sitesByNameKey.values()];
+  }
+
+  /** Adds `site` unless it conflicts with a chosen one, and tells whether it did. */
+  tryAddSite(site: SiteSnap): boolean {
+    const hasConflict =
+      this.sitesByNameKey.has(getNameKey(site)) ||
+      this.listSites().some(
+        ({ location }) =>
+          measurePlanarDistance(location, site.location) < MIN_STOP_SPACING_M
+      );
+    if (!hasConflict) this.sitesByNameKey.set(getNameKey(site), site);
+    return !hasConflict;
+  }
+
+  removeSite(site: SiteSnap): void {
+    this.sitesByNameKey.delete(getNameKey(site));
+  }
+}
+
+/** Counts for each address the catchments that contain it. */
+class CatchmentCounter {
+  private readonly countsByAddress = new Map<Snap, number>();
+
+  constructor(catchments: Catchment[]) {
+    for (const catchment of catchments) this.countCatchment(catchment, 1);
+  }
+
+  getCount(address: Snap): number {
+    return this.countsByAddress.get(address) ?? 0;
+  }
+
+  countCatchment({ addresses }: Catchment, change: 1 | -1): void {
+    for (const address of addresses) {
+      this.countsByAddress.set(address, this.getCount(address) + change);
+    }
+  }
 }
 
 /** Greedy set cover: adds the site that gives the most addresses a short walk, and repeats. */
@@ -60,31 +89,47 @@ function coverAddresses(
   addresses: Snap[]
 ): void {
   const targets = new TargetSet(addresses);
-  const uncoveredAddresses = new Set(addresses);
-  const findCatchment = (site: SiteSnap) =>
-    findPaths(site, targets, SHORT_WALK_M).map(path => path.target);
-  const markCovered = (catchment: Snap[]) =>
-    catchment.forEach(address => uncoveredAddresses.delete(address));
-
-  for (const site of selection.sites) markCovered(findCatchment(site));
+  const findCatchment = (site: SiteSnap): Catchment => ({
+    site,
+    addresses: findPaths(site, targets, SHORT_WALK_M).map(path => path.target),
+  });
+  const catchments = sites.map(findCatchment);
+  const siteCounter = new CatchmentCounter(catchments);
+  const stopCounter = new CatchmentCounter(
+    selection.listSites().map(findCatchment)
+  );
+  // An address that few sites reach weighs more. Coverage then grows inwards
+  // from the ends of streets, and leaves fewer gaps that need a stop each.
+  const computeScore = ({ site, addresses }: Catchment) =>
+    site.item.recognizability *
+    addresses
+      .filter(address => stopCounter.getCount(address) === 0)
+      .reduce((sum, address) => sum + 1 + 1 / siteCounter.getCount(address), 0);
 
   // Scores only fall, so a site whose fresh score still leads the queue is the
   // best one. The queue pops its lowest priority first.
-  const queue = new FlatQueue<{ site: SiteSnap; catchment: Snap[] }>();
-  for (const site of sites)
-    queue.push({ site, catchment: findCatchment(site) }, -Infinity);
-  for (let entry = queue.pop(); entry; entry = queue.pop()) {
-    const { site } = entry;
-    const catchment = entry.catchment.filter(address =>
-      uncoveredAddresses.has(address)
-    );
-    if (catchment.length === 0) continue;
-    const priority = -catchment.length * site.item.recognizability;
-    if (priority > (queue.peekValue() ?? 0)) {
-      queue.push({ site, catchment }, priority);
-    } else if (selection.canAdd(site)) {
-      selection.add(site);
-      markCovered(catchment);
+  const queue = new FlatQueue<Catchment>();
+  for (const catchment of catchments)
+    queue.push(catchment, -computeScore(catchment));
+  const addedCatchments: Catchment[] = [];
+  for (let catchment = queue.pop(); catchment; catchment = queue.pop()) {
+    const score = computeScore(catchment);
+    if (score === 0) continue;
+    if (-score > (queue.peekValue() ?? 0)) {
+      queue.push(catchment, -score);
+    } else if (selection.tryAddSite(catchment.site)) {
+      stopCounter.countCatchment(catchment, 1);
+      addedCatchments.push(catchment);
+    }
+  }
+
+  // Later choices can make an earlier one redundant.
+  for (const catchment of addedCatchments.reverse()) {
+    if (
+      catchment.addresses.every(address => stopCounter.getCount(address) > 1)
+    ) {
+      selection.removeSite(catchment.site);
+      stopCounter.countCatchment(catchment, -1);
     }
   }
 }
@@ -96,7 +141,7 @@ function serveRemoteLocations(
   locations: Snap[]
 ): void {
   const siteTargets = new TargetSet(sites);
-  let stopTargets = new TargetSet([...selection.sites]);
+  let stopTargets = new TargetSet(selection.listSites());
   for (const location of locations) {
     if (findPaths(location, stopTargets, ACCEPTABLE_WALK_M).length > 0)
       continue;
@@ -107,12 +152,11 @@ function serveRemoteLocations(
       MAX_STOP_WALK_M,
       Math.max(ACCEPTABLE_WALK_M, currentWalkM - MIN_SAVED_WALK_M)
     );
-    const path = findPaths(location, siteTargets, maxWalkM).find(({ target }) =>
-      selection.canAdd(target)
-    );
-    if (path) {
-      selection.add(path.target);
-      stopTargets = new TargetSet([...selection.sites]);
+    for (const { target } of findPaths(location, siteTargets, maxWalkM)) {
+      if (selection.tryAddSite(target)) {
+        stopTargets = new TargetSet(selection.listSites());
+        break;
+      }
     }
   }
 }
@@ -123,7 +167,7 @@ export function selectStopSites(
 ): StopSite[] {
   const selection = new Selection();
   for (const site of network.snapItems(input.busStopSites)) {
-    if (selection.canAdd(site)) selection.add(site);
+    selection.tryAddSite(site);
   }
   const sites = network.snapItems(input.otherSites);
   const addresses = network.snapItems(input.addresses);
@@ -132,5 +176,5 @@ export function selectStopSites(
     ...addresses,
     ...network.snapItems(input.destinations),
   ]);
-  return [...selection.sites].map(site => site.item);
+  return selection.listSites().map(site => site.item);
 }

@@ -19,6 +19,7 @@ const RECOGNIZABILITY = {
   frontDoor: 1,
   nearby: 0.5,
   turnoff: 0.2,
+  streetOnly: 0.1,
 };
 // The platforms of a bus station are often named just "7" or "B".
 const STOP_NAME_PATTERN = /\p{L}{2}/u;
@@ -113,6 +114,12 @@ export function listPlaceSites(
       MAX_TURNOFF_DISTANCE_M
     );
     if (!position) return [];
+    if (place.kind === 'street') {
+      const isOnStreet = position.streetName === place.name;
+      return isOnStreet
+        ? [createSite(position, place.name, RECOGNIZABILITY.streetOnly)]
+        : [];
+    }
     if (measureDistanceM(place, position) > MAX_NAMESAKE_DISTANCE_M) {
       // German timetables name a stop "Abzweig X" where the way to X leaves the road.
       return [
@@ -126,10 +133,7 @@ export function listPlaceSites(
       return [createSite(position, place.name, RECOGNIZABILITY.frontDoor)];
     }
     const { streetName } = position;
-    const name =
-      streetName && streetName !== place.name
-        ? `${streetName} (bei ${place.name})`
-        : place.name;
+    const name = streetName ? `${streetName} (bei ${place.name})` : place.name;
     return [createSite(position, name, RECOGNIZABILITY.nearby)];
   });
 }
