@@ -84,7 +84,10 @@ export class Rider {
     this.email = session.user.email;
     this.api = createClient<paths>({
       baseUrl: apiUrl,
-      headers: { Authorization: `Bearer ${session.token}` },
+      headers: {
+        'Accept-Language': 'en',
+        Authorization: `Bearer ${session.token}`,
+      },
     });
   }
 

@@ -1,6 +1,8 @@
 /* Makes a browser page look and measure like a phone's screen. */
 
 :root {
+  /* Matches the page around the frame, which otherwise gets a white canvas. */
+  color-scheme: light dark;
   --inset-top: 50px;
   --inset-bottom: 30px;
   --status-bar-padding: 4px 28px 0 46px;
