@@ -6,6 +6,7 @@ import type { DestinationStream } from 'pino';
 import { AppModule } from './app.module.js';
 import { ApiExceptionFilter } from './common/api-exception.filter.js';
 import { type Clock, SystemClock } from './common/clock.js';
+import { getCommonHeaderLines } from './common/common-headers.js';
 import { createValidationPipe } from './common/validation.pipe.js';
 import type { AppConfig } from './config/app-config.js';
 import { createHttpAdapter } from './create-http-adapter.js';
@@ -40,6 +41,13 @@ export async function createApplication({
   await application.register(fastifyWebsocket, {
     options: { maxPayload: MAX_SOCKET_MESSAGE_BYTES },
   });
+  // The upgrade response is written by the WebSocket server, not by Fastify.
+  application
+    .getHttpAdapter()
+    .getInstance()
+    .websocketServer.on('headers', lines =>
+      lines.push(...getCommonHeaderLines(clock))
+    );
   application.useGlobalFilters(new ApiExceptionFilter());
   application.useGlobalPipes(createValidationPipe());
   return application;

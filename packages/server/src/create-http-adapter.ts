@@ -13,6 +13,7 @@ import {
 } from './common/body-limit.js';
 import { sendClientError } from './common/client-error.js';
 import type { Clock } from './common/clock.js';
+import { getCommonHeaders } from './common/common-headers.js';
 import type { AppConfig } from './config/app-config.js';
 import { logResponse } from './logging/log-response.js';
 
@@ -35,12 +36,6 @@ export function createHttpAdapter(
   config: AppConfig,
   clock: Clock
 ): FastifyAdapter {
-  const getCommonHeaders = () => ({
-    'X-Server-Time': clock.now().toISOString(),
-    // A cached response would carry an old server time.
-    'Cache-Control': 'no-store',
-  });
-
   const adapter = new FastifyAdapter({
     bodyLimit: DEFAULT_BODY_LIMIT_BYTES,
     requestTimeout: REQUEST_RECEIVE_TIMEOUT_MS,
@@ -49,12 +44,12 @@ export function createHttpAdapter(
     return503OnClosing: false,
     // These two get the errors before routing, where no hook or filter runs.
     clientErrorHandler: (error, socket) =>
-      sendClientError(error, socket, getCommonHeaders()),
+      sendClientError(error, socket, clock),
     frameworkErrors: (
       error: FastifyError,
       _request: FastifyRequest,
       reply: FastifyReply
-    ) => sendApiError(reply.headers(getCommonHeaders()), error),
+    ) => sendApiError(reply.headers(getCommonHeaders(clock)), error),
   });
 
   adapter
@@ -63,7 +58,7 @@ export function createHttpAdapter(
     .addHook('onRequest', ignoreContentTypeWithoutBody)
     .addHook('onResponse', logResponse)
     .addHook('onSend', (_request, reply, payload, done) => {
-      reply.headers(getCommonHeaders());
+      reply.headers(getCommonHeaders(clock));
       done(null, payload);
     });
   return adapter;

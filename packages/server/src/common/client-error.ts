@@ -3,11 +3,13 @@ import { STATUS_CODES } from 'node:http';
 import type { Socket } from 'node:net';
 import type { ConnectionError } from 'fastify';
 import { ApiException, createValidationException } from './api-exception.js';
+import type { Clock } from './clock.js';
+import { getCommonHeaderLines } from './common-headers.js';
 
 export function sendClientError(
   error: ConnectionError,
   socket: Socket,
-  commonHeaders: Record<string, string>
+  clock: Clock
 ): void {
   if (socket.writable) {
     const exception =
@@ -22,7 +24,7 @@ export function sendClientError(
     const body = JSON.stringify(exception.toBody());
     const lines = [
       `HTTP/1.1 ${exception.status} ${STATUS_CODES[exception.status]}`,
-      ...Object.entries(commonHeaders).map(header => header.join(': ')),
+      ...getCommonHeaderLines(clock),
       'Connection: close',
       'Content-Type: application/json',
       `Content-Length: ${Buffer.byteLength(body)}`,
