@@ -1,7 +1,6 @@
 // `npm run area:tiles -- AREA_DIRECTORY [--max-zoom N]`: replaces the tiles of
 // an imported area. The old tiles stay until the new ones are complete.
-import { existsSync } from 'node:fs';
-import { rename, rm } from 'node:fs/promises';
+import { existsSync, renameSync, rmSync } from 'node:fs';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
 import { parseMaxZoom } from './zoom-option.mjs';
@@ -38,14 +37,15 @@ async function main(): Promise<void> {
 
   const tileDirectory = path.join(areaDirectory, 'tiles');
   const stagingDirectory = `${tileDirectory}.partial`;
-  await rm(stagingDirectory, { recursive: true, force: true });
-  try {
-    await renderTiles(areaDirectory, stagingDirectory, maxZoom, printProgress);
-    await rm(tileDirectory, { recursive: true, force: true });
-    await rename(stagingDirectory, tileDirectory);
-  } finally {
-    await rm(stagingDirectory, { recursive: true, force: true });
-  }
+  const removeStagingDirectory = () =>
+    rmSync(stagingDirectory, { recursive: true, force: true });
+  removeStagingDirectory();
+  // Unlike `finally`, this also runs when Playwright exits after Ctrl+C.
+  process.once('exit', removeStagingDirectory);
+
+  await renderTiles(areaDirectory, stagingDirectory, maxZoom, printProgress);
+  rmSync(tileDirectory, { recursive: true, force: true });
+  renameSync(stagingDirectory, tileDirectory);
 }
 
 main().catch((error: Error) => {

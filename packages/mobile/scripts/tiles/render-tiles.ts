@@ -15,12 +15,18 @@ import { listFadedSides } from './edge-fade';
 import { drawFrame } from './frame-svg';
 import { Rasterizer } from './rasterizer';
 import { createScene, type Basemap, type Scene } from './scene';
-import { encodeTile, ThemePalette } from './tile-encoder';
+import {
+  EDGE_BLENDS,
+  encodeTile,
+  FADE_BLENDS,
+  ThemePalette,
+} from './tile-encoder';
 
 const THEMES = Object.entries(MAP_COLORS).map(([name, colors]) => ({
   name,
   colors,
-  palette: new ThemePalette(colors),
+  palette: new ThemePalette(colors, EDGE_BLENDS),
+  fadePalette: new ThemePalette(colors, FADE_BLENDS),
 }));
 
 export interface RenderProgress {
@@ -42,16 +48,17 @@ async function writeNewFile(filePath: string, content: Buffer | string) {
 /** Returns the frame's tiles in every theme. */
 async function renderFrame(rasterizer: Rasterizer, scene: Scene, frame: Frame) {
   const files: { fileName: string; png: Buffer }[] = [];
-  for (const { name, colors, palette } of THEMES) {
+  for (const { name, colors, palette, fadePalette } of THEMES) {
     const svg = drawFrame(scene, colors, getRangeBox(frame));
     const images = await rasterizer.rasterizeFrame(svg, frame);
     const themeFiles = images.map(async ({ pixels, ...tile }) => {
-      // The theme's palette has too few shades for the fade's gradient.
       const tileBox = getRangeBox({ first: tile, last: tile });
       const isFaded = listFadedSides(scene.edgeFade, tileBox).length > 0;
       return {
         fileName: `${name}/${scene.zoom}/${tile.x}/${tile.y}.png`,
-        png: await encodeTile(isFaded ? pixels : palette.reduceColors(pixels)),
+        png: await encodeTile(
+          (isFaded ? fadePalette : palette).reduceColors(pixels)
+        ),
       };
     });
     files.push(...(await Promise.all(themeFiles)));

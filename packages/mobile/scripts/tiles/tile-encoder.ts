@@ -1,13 +1,15 @@
-// Encodes tiles as small palette PNGs. All tiles of a theme share one palette,
-// so that no colour shifts from one tile to the next.
+// Encodes tiles as small palette PNGs. Their colours come from the theme, so
+// that no colour shifts from one tile to the next.
 import sharp from 'sharp';
 import type { MapColors } from './colors';
 import { TILE_PIXELS } from './mercator';
 
 type Rgb = [red: number, green: number, blue: number];
 
+type Blend = [from: keyof MapColors, to: keyof MapColors, shadeCount: number];
+
 /** Colours that meet on the map, and how many shades smooth their edges. */
-const BLENDS: [keyof MapColors, keyof MapColors, shadeCount: number][] = [
+export const EDGE_BLENDS: Blend[] = [
   ['halo', 'label', 4],
   ['water', 'waterLabel', 2],
   ['land', 'wood', 2],
@@ -17,6 +19,15 @@ const BLENDS: [keyof MapColors, keyof MapColors, shadeCount: number][] = [
   ['wood', 'water', 1],
   ['wood', 'street', 1],
   ['builtUp', 'building', 1],
+];
+
+/** Tiles in the edge fade also need gradients into the land colour. */
+export const FADE_BLENDS: Blend[] = [
+  ...EDGE_BLENDS,
+  ['land', 'wood', 14],
+  ['land', 'water', 14],
+  ['land', 'motorway', 8],
+  ['land', 'street', 3],
 ];
 
 function splitChannels(color: number): Rgb {
@@ -44,10 +55,10 @@ export class ThemePalette {
   private readonly palette: Rgb[];
   private readonly nearestColors = new Map<number, Rgb>();
 
-  constructor(colors: MapColors) {
+  constructor(colors: MapColors, blends: Blend[]) {
     this.palette = [
       ...Object.values(colors).map(parseColor),
-      ...BLENDS.flatMap(([from, to, shadeCount]) =>
+      ...blends.flatMap(([from, to, shadeCount]) =>
         listShades(parseColor(colors[from]), parseColor(colors[to]), shadeCount)
       ),
     ];
@@ -85,6 +96,7 @@ export class ThemePalette {
 
 /** `pixels` holds a tile's RGB values, row by row. */
 export function encodeTile(pixels: Buffer): Promise<Buffer> {
+  // A lower `effort` drops the lowest bit of each channel.
   return sharp(pixels, {
     raw: { width: TILE_PIXELS, height: TILE_PIXELS, channels: 3 },
   })

@@ -50,7 +50,8 @@ const LINE_KINDS: KindSelectors = {
 const LABEL_KINDS: KindSelectors = {
   town: listSelectors('place', 'city town'),
   quarter: listSelectors('place', 'suburb quarter village'),
-  hamlet: listSelectors('place', 'neighbourhood hamlet'),
+  neighbourhood: ['place=neighbourhood'],
+  hamlet: ['place=hamlet'],
   station: listSelectors('railway', 'station halt'),
   landmark: [
     ...listSelectors('amenity', 'townhall hospital school university library'),
@@ -62,14 +63,14 @@ const LABEL_KINDS: KindSelectors = {
 };
 
 function matchesSelector(tags: OsmTags, selector: string): boolean {
-  const [key, value] = selector.split('=');
+  const [key = '', value] = selector.split('=');
   return value === '*' ? isTagSet(tags[key]) : tags[key] === value;
 }
 
 function findKind(kinds: KindSelectors, tags: OsmTags): string | undefined {
-  return Object.keys(kinds).find(kind =>
-    kinds[kind].some(selector => matchesSelector(tags, selector))
-  );
+  return Object.entries(kinds).find(([, selectors]) =>
+    selectors.some(selector => matchesSelector(tags, selector))
+  )?.[0];
 }
 
 function isTagSet(value: string | undefined): boolean {
