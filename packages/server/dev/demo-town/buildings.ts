@@ -1,13 +1,17 @@
 // Lines the streets with buildings in the style of their district.
 import type { OsmTags } from '../../src/area-import/osm/elements.js';
 import { findDistrict, type DistrictStyle } from './layout/districts.js';
+import { MARKET_SQUARE, STATION } from './layout/terrain.js';
 import { BUILT, OCCUPIED, PAVED, RESERVED } from './occupancy-grid.js';
 import {
+  closeRing,
   createRectangle,
   findCentroid,
   findPoseAlong,
+  isInsideRing,
   measureLength,
   movePoint,
+  parsePoints,
   type Point,
   type Pose,
 } from './plane.js';
@@ -73,16 +77,20 @@ function drawOutline(
   random: Random
 ): Point[] {
   if (random.drawBoolean(0.6)) return createRectangle(center, width, depth);
-  const [notchX, notchY] = [width, depth].map(() => random.drawNumber(0, 0.3));
+  const notchX = random.drawNumber(0, 0.3);
+  const notchY = random.drawNumber(0, 0.3);
   const [signX, signY] = [random.drawSign(), random.drawSign()];
-  return [
+  const corners: Point[] = [
     [-0.5, -0.5],
     [0.5, -0.5],
     [0.5, notchY],
     [notchX, notchY],
     [notchX, 0.5],
     [-0.5, 0.5],
-  ].map(([x, y]) => movePoint(center, x * width * signX, y * depth * signY));
+  ];
+  return corners.map(([x, y]) =>
+    movePoint(center, x * width * signX, y * depth * signY)
+  );
 }
 
 function placeAlongStreet(
@@ -102,12 +110,10 @@ function placeAlongStreet(
       continue;
     }
     const type = BUILDING_TYPES[random.drawItem(TYPES_BY_STYLE[style])];
-    const [width, depth, setback, gap] = [
-      type.width,
-      type.depth,
-      type.setback,
-      type.gap,
-    ].map(range => random.drawNumber(...range));
+    const width = random.drawNumber(...type.width);
+    const depth = random.drawNumber(...type.depth);
+    const setback = random.drawNumber(...type.setback);
+    const gap = random.drawNumber(...type.gap);
     const front = side * (getCorridorWidth(street) / 2 + setback);
     const back = front + side * depth;
     const middle = findPoseAlong(street.points, distance + width / 2);
@@ -174,15 +180,28 @@ function placeOutbuilding(
     : [createBuilding(town, createRectangle(center, width, depth))];
 }
 
+/** The houses on the market square face its edge, not the street across it. */
+function placeAroundMarket(town: Town, random: Random): Building[] {
+  const edge = {
+    points: closeRing(parsePoints(MARKET_SQUARE)),
+    tags: { highway: 'footway', name: 'Marktplatz' },
+  };
+  return placeAlongStreet(town, edge, -1, random);
+}
+
 export function placeBuildings(town: Town): Building[] {
   const random = new Random(48_115);
   const buildings = town.network.streets
     .filter(hasFrontage)
     .flatMap(street =>
       [1, -1].flatMap(side => placeAlongStreet(town, street, side, random))
-    );
-  return [
-    ...buildings,
-    ...buildings.flatMap(building => placeOutbuilding(town, building, random)),
-  ];
+    )
+    .concat(placeAroundMarket(town, random));
+  const outbuildings = buildings.flatMap(building =>
+    placeOutbuilding(town, building, random)
+  );
+  const forecourt = parsePoints(STATION.forecourt);
+  return [...buildings, ...outbuildings].filter(
+    ({ outline }) => !outline.some(corner => isInsideRing(corner, forecourt))
+  );
 }

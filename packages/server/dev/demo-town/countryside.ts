@@ -7,14 +7,22 @@ import {
   createRectangle,
   findCentroid,
   interpolatePoint,
+  listSegments,
   measureDistance,
-  parsePoints,
   type Point,
 } from './plane.js';
 import { Random } from './random.js';
 import type { Town } from './town.js';
 
-const REGION = parsePoints('-9500,-4500 4500,-9500 9500,4500 -4500,9500');
+type Quadrilateral = [Point, Point, Point, Point];
+
+const REGION: Quadrilateral = [
+  [-9500, -4500],
+  [4500, -9500],
+  [9500, 4500],
+  [-4500, 9500],
+];
+const CENTRE_RADIUS_M = 850;
 const MAP_RADIUS_M = 5800;
 const TRACK_RADIUS_M = 4200;
 
@@ -31,13 +39,13 @@ function sampleNoise([x, y]: Point, scale: number): number {
 
 /** Bends straight parcel edges, equally for the parcels on both sides. */
 function warpLine(line: Point[], step: number): Point[] {
-  const points = line.slice(1).flatMap((end, index) => {
-    const count = Math.ceil(measureDistance(line[index], end) / step);
+  const points = listSegments(line).flatMap(([start, end]) => {
+    const count = Math.ceil(measureDistance(start, end) / step);
     return Array.from({ length: count }, (_, sample) =>
-      interpolatePoint(line[index], end, (sample + 1) / count)
+      interpolatePoint(start, end, (sample + 1) / count)
     );
   });
-  return [line[0], ...points].map(([x, y]) => [
+  return [...line.slice(0, 1), ...points].map(([x, y]) => [
     x + 130 * sampleNoise([y, x], 520),
     y + 130 * sampleNoise([x + 900, -y], 560),
   ]);
@@ -49,7 +57,11 @@ export interface FieldPlan {
 }
 
 /** Halves a quadrilateral across its longer side until it is field-sized. */
-function splitParcel(corners: Point[], plan: FieldPlan, random: Random): void {
+function splitParcel(
+  corners: Quadrilateral,
+  plan: FieldPlan,
+  random: Random
+): void {
   const [first, second, third, fourth] = corners;
   const isWide =
     measureDistance(first, second) > measureDistance(second, third);
@@ -99,7 +111,10 @@ export function addTracks({ network, grid }: Town, plan: FieldPlan): void {
 
 function addParcel(town: Town, ring: Point[], random: Random): void {
   const center = findCentroid(ring);
-  if (!isWithinRadius(center, MAP_RADIUS_M)) return;
+  const isRural =
+    isWithinRadius(center, MAP_RADIUS_M) &&
+    !isWithinRadius(center, CENTRE_RADIUS_M);
+  if (!isRural) return;
   if (findDistrict(center) || town.grid.isRingMarked(ring, BUILT)) return;
 
   const woodiness =

@@ -1,5 +1,6 @@
 // Grows side streets: each leaves an existing street at a right angle and
 // curves on until it meets another street or becomes a cul-de-sac.
+import { getElement } from '../../src/common/get-element.js';
 import {
   DISTRICTS,
   findDistrict,
@@ -8,6 +9,7 @@ import {
 } from './layout/districts.js';
 import { BUILT, RESERVED } from './occupancy-grid.js';
 import {
+  getVertexPose,
   measureDistance,
   measureHeading,
   measureLength,
@@ -101,10 +103,9 @@ function drawTurns(random: Random, style: DistrictStyle): number[] {
 
 /** Continues a cul-de-sac as a footpath, if another street lies ahead. */
 function addFootpath(town: Town, points: Point[], random: Random): void {
-  const [previous, end] = points.slice(-2);
   const trace = traceStreet(
     town,
-    { point: end, heading: measureHeading(previous, end) },
+    getVertexPose(points, points.length - 1),
     Array<number>(FOOTPATH_STEP_COUNT).fill(0),
     0
   );
@@ -160,7 +161,7 @@ export function growStreets(town: Town): void {
 
       const street = { points, tags: { highway: 'residential' } };
       town.network.addStreet(street);
-      const middle = points[Math.floor(points.length / 2)];
+      const middle = getElement(points, Math.floor(points.length / 2));
       streetsByDistrict.get(findDistrict(middle) ?? district)?.push(street);
       if (!isConnected) addFootpath(town, points, random);
     }

@@ -1,5 +1,6 @@
 // A raster of the land in use, so that streets and buildings avoid each other.
-import { bufferLine, type Point } from './plane.js';
+import { getElement } from '../../src/common/get-element.js';
+import { bufferLine, closeRing, listSegments, type Point } from './plane.js';
 
 const CELL_SIZE_M = 1.5;
 const COLUMN_COUNT = 10_000;
@@ -20,18 +21,20 @@ function toCell([x, y]: Point): Point {
 /** Scan-converts `ring` to the indexes of the cells that it covers. */
 function* listCellIndexes(ring: Point[]): Generator<number> {
   const corners = ring.map(toCell);
+  const edges = listSegments(closeRing(corners));
   const rows = corners.map(([, row]) => row);
   const lastRow = Math.max(...rows);
   for (let row = Math.ceil(Math.min(...rows)); row <= lastRow; row++) {
-    const crossings = corners
-      .flatMap(([startX, startY], index) => {
-        const [endX, endY] = corners[(index + 1) % corners.length];
-        if (startY > row === endY > row) return [];
-        return startX + ((row - startY) / (endY - startY)) * (endX - startX);
-      })
+    const crossings = edges
+      .filter(([[, startY], [, endY]]) => startY > row !== endY > row)
+      .map(
+        ([[startX, startY], [endX, endY]]) =>
+          startX + ((row - startY) / (endY - startY)) * (endX - startX)
+      )
       .sort((left, right) => left - right);
     for (let index = 0; index < crossings.length; index += 2) {
-      const [start, end] = crossings.slice(index, index + 2);
+      const start = getElement(crossings, index);
+      const end = getElement(crossings, index + 1);
       for (let column = Math.ceil(start); column <= end; column++) {
         yield row * COLUMN_COUNT + column;
       }
@@ -43,7 +46,9 @@ export class OccupancyGrid {
   private readonly cells = new Uint8Array(COLUMN_COUNT ** 2);
 
   markRing(ring: Point[], flag: number): void {
-    for (const index of listCellIndexes(ring)) this.cells[index] |= flag;
+    for (const index of listCellIndexes(ring)) {
+      this.cells[index] = this.getFlags(index) | flag;
+    }
   }
 
   markLine(line: Point[], width: number, flag: number): void {
@@ -52,13 +57,18 @@ export class OccupancyGrid {
 
   isRingMarked(ring: Point[], flags: number): boolean {
     for (const index of listCellIndexes(ring)) {
-      if (this.cells[index] & flags) return true;
+      if (this.getFlags(index) & flags) return true;
     }
     return false;
   }
 
   isPointMarked(point: Point, flags: number): boolean {
-    const [column, row] = toCell(point).map(Math.round);
-    return (this.cells[row * COLUMN_COUNT + column] & flags) !== 0;
+    const [column, row] = toCell(point);
+    const index = Math.round(row) * COLUMN_COUNT + Math.round(column);
+    return (this.getFlags(index) & flags) !== 0;
+  }
+
+  private getFlags(index: number): number {
+    return this.cells[index] ?? 0;
   }
 }

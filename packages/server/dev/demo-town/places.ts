@@ -18,6 +18,7 @@ import {
   measureHeading,
   measureLength,
   movePoint,
+  parsePoint,
   parsePoints,
 } from './plane.js';
 import { getCorridorWidth } from './street-network.js';
@@ -36,14 +37,13 @@ const FOOTPRINTS: Record<Footprint, string> = {
 };
 
 function parseTag(tag: string): OsmTags {
-  const [key, value] = tag.split('=');
-  return { [key]: value };
+  return Object.fromEntries([tag.split('=')]);
 }
 
 /** Runs before side streets grow, so that they keep clear of the grounds. */
 export function placeLandmarks(town: Town): Building[] {
   return LANDMARKS.map(([name, tag, position, footprint, width, depth]) => {
-    const [target] = parsePoints(position);
+    const target = parsePoint(position);
     const vertex = town.network.findFrontage(target);
     const { street, heading } = vertex;
     const side = Math.sign(
@@ -76,6 +76,15 @@ export function placeLandmarks(town: Town): Building[] {
   });
 }
 
+function createAddress(streetName: string, number: number): OsmTags {
+  return {
+    'addr:street': streetName,
+    'addr:housenumber': String(number),
+    'addr:postcode': POSTCODE,
+    'addr:city': TOWN_NAME,
+  };
+}
+
 /** Numbers each street from its start: odd on the left, even on the right. */
 function assignAddresses(buildings: Building[]): Map<Building, OsmTags> {
   const addresses = new Map<Building, OsmTags>();
@@ -90,12 +99,7 @@ function assignAddresses(buildings: Building[]): Map<Building, OsmTags> {
     const key = `${streetName} ${frontage.side}`;
     const number = (lastNumbers.get(key) ?? (frontage.side > 0 ? -1 : 0)) + 2;
     lastNumbers.set(key, number);
-    addresses.set(building, {
-      'addr:street': streetName,
-      'addr:housenumber': String(number),
-      'addr:postcode': POSTCODE,
-      'addr:city': TOWN_NAME,
-    });
+    addresses.set(building, createAddress(streetName, number));
   }
   return addresses;
 }
@@ -108,7 +112,7 @@ export function addBuildings({ collector }: Town, buildings: Building[]): void {
   }
   const hosts = [...addresses.keys()].filter(({ tags }) => !tags.name);
   for (const [name, tag, position] of TENANTS) {
-    const host = findNearest(hosts, parsePoints(position)[0]);
+    const host = findNearest(hosts, parsePoint(position));
     if (!host) throw new Error(`No building has an address for "${name}"`);
     const tags = { name, ...parseTag(tag), ...addresses.get(host) };
     collector.addNode(host.point, tags);
@@ -116,10 +120,14 @@ export function addBuildings({ collector }: Town, buildings: Building[]): void {
 }
 
 export function addTransitStops({ collector, network }: Town): void {
-  const [stationPoint] = parsePoints(STATION.position);
-  collector.addNode(stationPoint, { railway: 'station', name: STATION.name });
+  const stationPoint = parsePoint(STATION.position);
+  collector.addNode(stationPoint, {
+    railway: 'station',
+    name: STATION.name,
+    ...createAddress(STATION.streetName, 1),
+  });
   for (const [name, position] of BUS_STOPS) {
-    const vertex = network.findFrontage(parsePoints(position)[0]);
+    const vertex = network.findFrontage(parsePoint(position));
     collector.addNode(movePoint(vertex, 0, -5), { highway: 'bus_stop', name });
   }
 }

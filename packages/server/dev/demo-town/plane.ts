@@ -1,8 +1,10 @@
 // Plane geometry for the town generator, in metres east and north of the market
 // square. Headings are in radians, counterclockwise from east.
 import { booleanPointInPolygon } from '@turf/boolean-point-in-polygon';
+import { getElement } from '../../src/common/get-element.js';
 
 export type Point = [x: number, y: number];
+export type Segment = [start: Point, end: Point];
 
 export interface Pose {
   point: Point;
@@ -11,12 +13,18 @@ export interface Pose {
 
 export const RIGHT_ANGLE = Math.PI / 2;
 
+export function parsePoint(text: string): Point {
+  const [x, y] = text.split(',');
+  return [Number(x), Number(y)];
+}
+
 /** Parses a list such as `0,0 120,-40`, the format of SVG's `points`. */
 export function parsePoints(text: string): Point[] {
-  return text.split(' ').map(pair => {
-    const [x, y] = pair.split(',').map(Number);
-    return [x, y];
-  });
+  return text.split(' ').map(parsePoint);
+}
+
+export function listSegments(line: Point[]): Segment[] {
+  return line.slice(1).map((end, index) => [getElement(line, index), end]);
 }
 
 export function measureDistance(from: Point, to: Point): number {
@@ -28,9 +36,10 @@ export function measureHeading(from: Point, to: Point): number {
 }
 
 export function measureLength(line: Point[]): number {
-  return line
-    .slice(1)
-    .reduce((sum, end, index) => sum + measureDistance(line[index], end), 0);
+  return listSegments(line).reduce(
+    (sum, segment) => sum + measureDistance(...segment),
+    0
+  );
 }
 
 export function interpolatePoint(from: Point, to: Point, ratio: number): Point {
@@ -58,16 +67,20 @@ export function movePoint(pose: Pose, forward: number, left = 0): Point {
 }
 
 export function getVertexPose(line: Point[], index: number): Pose {
-  const previous = line[Math.max(index - 1, 0)];
-  const next = line[Math.min(index + 1, line.length - 1)];
-  return { point: line[index], heading: measureHeading(previous, next) };
+  const point = getElement(line, index);
+  const heading = measureHeading(
+    line[index - 1] ?? point,
+    line[index + 1] ?? point
+  );
+  return { point, heading };
 }
 
 /** Returns the pose `distance` metres along `line`. */
 export function findPoseAlong(line: Point[], distance: number): Pose {
   let remaining = distance;
   for (let index = 1; index < line.length; index++) {
-    const [start, end] = [line[index - 1], line[index]];
+    const start = getElement(line, index - 1);
+    const end = getElement(line, index);
     const length = measureDistance(start, end);
     if (remaining <= length) {
       return {
@@ -104,7 +117,7 @@ export function createRectangle(
 
 /** Samples a smooth curve through `controls` about every `step` metres. */
 export function sampleCurve(controls: Point[], step: number): Point[] {
-  const points = [controls[0]];
+  const points = controls.slice(0, 1);
   for (let index = 1; index < controls.length; index++) {
     const start = getVertexPose(controls, index - 1);
     const end = getVertexPose(controls, index);
@@ -125,15 +138,15 @@ export function sampleCurve(controls: Point[], step: number): Point[] {
 }
 
 function evaluateBezier(controls: Point[], ratio: number): Point {
-  if (controls.length === 1) return controls[0];
-  const reducedControls = controls
-    .slice(1)
-    .map((end, index) => interpolatePoint(controls[index], end, ratio));
+  if (controls.length === 1) return getElement(controls, 0);
+  const reducedControls = listSegments(controls).map(segment =>
+    interpolatePoint(...segment, ratio)
+  );
   return evaluateBezier(reducedControls, ratio);
 }
 
 export function closeRing(ring: Point[]): Point[] {
-  return [...ring, ring[0]];
+  return [...ring, getElement(ring, 0)];
 }
 
 export function isInsideRing(point: Point, ring: Point[]): boolean {
@@ -144,17 +157,18 @@ export function isInsideRing(point: Point, ring: Point[]): boolean {
 }
 
 /** Returns where two segments cross, or null if they at most touch. */
-export function findCrossing([a, b]: Point[], [c, d]: Point[]): Point | null {
-  const determinant =
-    (b[0] - a[0]) * (d[1] - c[1]) - (b[1] - a[1]) * (d[0] - c[0]);
-  const [firstRatio, secondRatio] = [
-    (c[0] - a[0]) * (d[1] - c[1]) - (c[1] - a[1]) * (d[0] - c[0]),
-    (c[0] - a[0]) * (b[1] - a[1]) - (c[1] - a[1]) * (b[0] - a[0]),
-  ].map(numerator => numerator / determinant);
+export function findCrossing([a, b]: Segment, [c, d]: Segment): Point | null {
+  const determinant = computeCrossProduct([a, b], [c, d]);
+  const firstRatio = computeCrossProduct([a, c], [c, d]) / determinant;
+  const secondRatio = computeCrossProduct([a, c], [a, b]) / determinant;
   const isInterior = [firstRatio, secondRatio].every(
     ratio => ratio > 1e-6 && ratio < 1 - 1e-6
   );
   return isInterior ? interpolatePoint(a, b, firstRatio) : null;
+}
+
+function computeCrossProduct([a, b]: Segment, [c, d]: Segment): number {
+  return (b[0] - a[0]) * (d[1] - c[1]) - (b[1] - a[1]) * (d[0] - c[0]);
 }
 
 export function findNearest<Item extends { point: Point }>(

@@ -1,5 +1,7 @@
 // A seeded random number generator (Park-Miller), so that every run of the
 // generator produces the same town.
+import { getElement } from '../../src/common/get-element.js';
+
 const MODULUS = 2 ** 31 - 1;
 const MULTIPLIER = 48271;
 
@@ -22,6 +24,6 @@ export class Random {
   }
 
   drawItem<Item>(items: Item[]): Item {
-    return items[Math.floor(this.drawNumber(0, items.length))];
+    return getElement(items, Math.floor(this.drawNumber(0, items.length)));
   }
 }

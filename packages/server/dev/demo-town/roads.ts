@@ -2,6 +2,7 @@
 import { ROADS } from './layout/roads.js';
 import { RIVER, RIVER_WIDTH_M } from './layout/terrain.js';
 import {
+  listSegments,
   measureDistance,
   offsetLine,
   parsePoints,
@@ -50,13 +51,12 @@ function isOverRiver(point: Point): boolean {
 /** Splits `street` into ways, of which those over the river are bridges. */
 function splitAtBridges({ points, tags }: Street): Street[] {
   const ways: Street[] = [];
-  points.slice(1).forEach((end, index) => {
-    const start = points[index];
+  for (const [start, end] of listSegments(points)) {
     const bridge = isOverRiver(start) || isOverRiver(end) ? 'yes' : undefined;
     const way = ways.at(-1);
     if (way && way.tags.bridge === bridge) way.points.push(end);
     else ways.push({ points: [start, end], tags: { ...tags, bridge } });
-  });
+  }
   return ways;
 }
 

@@ -7,6 +7,7 @@ import {
   measureDistance,
   type Point,
   type Pose,
+  type Segment,
 } from './plane.js';
 
 /** The usual distance between two vertices of a street. */
@@ -63,8 +64,9 @@ export class StreetNetwork {
   }
 
   findVertices(center: Point, radius: number): Vertex[] {
-    const [west, south] = center.map(value => toBucket(value - radius));
-    const [east, north] = center.map(value => toBucket(value + radius));
+    const [x, y] = center;
+    const [west, east] = [toBucket(x - radius), toBucket(x + radius)];
+    const [south, north] = [toBucket(y - radius), toBucket(y + radius)];
     const vertices: Vertex[] = [];
     for (let column = west; column <= east; column++) {
       for (let row = south; row <= north; row++) {
@@ -124,6 +126,6 @@ export class StreetNetwork {
 }
 
 /** Returns the segment that starts at a vertex; empty at the street's end. */
-function getSegment({ street, index, point }: Vertex): Point[] {
+function getSegment({ street, index, point }: Vertex): Segment {
   return [point, street.points[index + 1] ?? point];
 }

@@ -20,6 +20,7 @@ import {
   measureDistance,
   movePoint,
   offsetLine,
+  parsePoint,
   parsePoints,
   sampleCurve,
   type Point,
@@ -70,7 +71,7 @@ function addRailway({ collector, grid }: Town): void {
   grid.markLine(RAILWAY, 26, RESERVED);
 
   // Sidings branch off the main track on both sides of the station.
-  const [stationPoint] = parsePoints(STATION.position);
+  const stationPoint = parsePoint(STATION.position);
   for (const trackNumber of [1, 2, 3, 4]) {
     const mainTrack = RAILWAY.filter(
       point => measureDistance(point, stationPoint) < 480 - trackNumber * 60
@@ -78,7 +79,7 @@ function addRailway({ collector, grid }: Town): void {
     const siding = offsetLine(mainTrack, trackNumber * TRACK_SPACING_M);
     const switches = offsetLine(mainTrack, (trackNumber - 1) * TRACK_SPACING_M);
     collector.addWay(
-      [switches[0], ...siding.slice(2, -2), ...switches.slice(-1)],
+      [...switches.slice(0, 1), ...siding.slice(2, -2), ...switches.slice(-1)],
       { railway: 'rail' }
     );
     grid.markRing(bufferLine(siding, 20), RESERVED);
@@ -91,6 +92,7 @@ function addRailway({ collector, grid }: Town): void {
   const hall = createRectangle({ point: stationPoint, heading }, 70, 18);
   collector.addArea(hall, { building: 'train_station' });
   grid.markRing(hall, RESERVED);
+  collector.addArea(parsePoints(STATION.forecourt), { place: 'square' });
 }
 
 /** Lakes and woods have an uneven edge; laid-out grounds keep their corners. */

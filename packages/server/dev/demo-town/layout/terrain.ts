@@ -36,11 +36,16 @@ export const RAILWAY = sampleCurve(
   25
 );
 
-export const STATION = { name: 'Bahnhof Auenbrück', position: '-590,680' };
+export const STATION = {
+  name: 'Bahnhof Auenbrück',
+  position: '-590,680',
+  streetName: 'Bahnhofsplatz',
+  forecourt: '-588,580 -512,634 -545,688 -622,640',
+};
 
 export const MARKET_SQUARE = '-112,-26 -20,-32 104,-6 108,30 10,28 -108,12';
 
-/** Areas that stay free of streets and houses. Later ones are drawn on top. */
+/** Areas that stay free of side streets and houses. */
 export const OPEN_SPACES: { tags: OsmTags; outline: string }[] = [
   {
     tags: { leisure: 'park', name: 'Stadtpark' },
