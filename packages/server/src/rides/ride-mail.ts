@@ -10,7 +10,7 @@ const ENGLISH_TEXTS = {
     introduction:
       'Please be at your stop when the pickup window starts. The app guides you there.',
     paymentNote:
-      'The fare is reserved on your card and charged after the ride.',
+      'The fare includes VAT. It is reserved on your card and charged after the ride.',
     cancellationNote:
       'You can cancel in the app for free until your vehicle is approaching, and in any case until {time}. A later cancellation or a missed ride costs the full fare.',
   },
@@ -26,9 +26,9 @@ const ENGLISH_TEXTS = {
   pickupStop: 'Pickup stop',
   pickupWindow: 'Pickup',
   dropoffStop: 'Drop-off stop',
-  arrival: 'Estimated arrival',
+  arrival: 'Est. arrival',
   passengers: 'Passengers',
-  fare: 'Fare incl. VAT',
+  fare: 'Fare',
   card: 'Card',
 };
 
@@ -38,7 +38,7 @@ const GERMAN_TEXTS: typeof ENGLISH_TEXTS = {
     introduction:
       'Bitte seien Sie zu Beginn des Abholfensters an Ihrer Haltestelle. Die App zeigt Ihnen den Weg.',
     paymentNote:
-      'Der Fahrpreis ist auf Ihrer Karte reserviert und wird nach der Fahrt abgebucht.',
+      'Der Fahrpreis enthält die MwSt. Er ist auf Ihrer Karte reserviert und wird nach der Fahrt abgebucht.',
     cancellationNote:
       'Sie können in der App kostenlos stornieren, bis Ihr Fahrzeug in der Anfahrt ist, in jedem Fall aber bis {time} Uhr. Bei späterer Stornierung oder Nichterscheinen fällt der volle Fahrpreis an.',
   },
@@ -54,9 +54,9 @@ const GERMAN_TEXTS: typeof ENGLISH_TEXTS = {
   pickupStop: 'Einstieg',
   pickupWindow: 'Abholung',
   dropoffStop: 'Ausstieg',
-  arrival: 'Voraussichtliche Ankunft',
+  arrival: 'Ankunft ca.',
   passengers: 'Fahrgäste',
-  fare: 'Fahrpreis inkl. MwSt.',
+  fare: 'Fahrpreis',
   card: 'Karte',
 };
 

@@ -21,25 +21,34 @@ export interface RideRecord {
   notificationSettings: NotificationSettings;
 }
 
+type JoinedRow = Omit<RideRecord, 'itinerary'>;
+
+const NEWEST_FIRST = [desc(rides.bookedAt), desc(rides.id)];
+
+/** Omits the rides of deleted accounts, which have no itinerary. */
+function toRecords(rows: JoinedRow[]): RideRecord[] {
+  return rows.flatMap(row => {
+    const { itinerary } = row.ride;
+    return itinerary ? [{ ...row, itinerary }] : [];
+  });
+}
+
 @Injectable()
 export class RideReaderRepository {
   constructor(private readonly database: Database) {}
 
   async findRide(id: string): Promise<RideRecord | undefined> {
-    const [record] = await this.selectRides(eq(rides.id, id));
-    return record;
+    return toRecords(await this.selectRides(eq(rides.id, id)))[0];
   }
 
   /** The user's open or active ride. */
   async findCurrentRide(userId: string): Promise<RideRecord | undefined> {
-    const [record] = await this.selectRides(
-      and(eq(rides.userId, userId), isCurrentRide)
-    );
-    return record;
+    const condition = and(eq(rides.userId, userId), isCurrentRide);
+    return toRecords(await this.selectRides(condition))[0];
   }
 
   /** Rides that were booked, newest first, after the ride `cursor`. */
-  listBookedRides(
+  async listBookedRides(
     userId: string,
     limit: number,
     cursor?: string
@@ -47,26 +56,23 @@ export class RideReaderRepository {
     const isAfterCursor = sql`(${rides.bookedAt}, ${rides.id}) < (
       select booked_at, id from ${rides} where id = ${cursor} and user_id = ${userId}
     )`;
-    return this.selectRides(
+    const query = this.selectRides(
       and(
         eq(rides.userId, userId),
         isNotNull(rides.bookedAt),
         cursor ? isAfterCursor : undefined
-      ),
-      limit
+      )
     );
+    return toRecords(await query.orderBy(...NEWEST_FIRST).limit(limit));
   }
 
-  listAllRides(userId: string): Promise<RideRecord[]> {
-    return this.selectRides(eq(rides.userId, userId));
+  async listAllRides(userId: string): Promise<RideRecord[]> {
+    const query = this.selectRides(eq(rides.userId, userId));
+    return toRecords(await query.orderBy(...NEWEST_FIRST));
   }
 
-  /** Omits the rides of deleted accounts, which have no itinerary. */
-  private async selectRides(
-    condition: SQL | undefined,
-    limit?: number
-  ): Promise<RideRecord[]> {
-    const query = this.database
+  private selectRides(condition: SQL | undefined) {
+    return this.database
       .select({
         ride: rides,
         payment: payments,
@@ -77,11 +83,6 @@ export class RideReaderRepository {
       .innerJoin(payments, eq(payments.id, rides.paymentId))
       .innerJoin(users, eq(users.id, rides.userId))
       .leftJoin(ratings, eq(ratings.rideId, rides.id))
-      .where(condition)
-      .orderBy(desc(rides.bookedAt), desc(rides.id));
-    const rows = await (limit === undefined ? query : query.limit(limit));
-    return rows.flatMap(row =>
-      row.ride.itinerary ? [{ ...row, itinerary: row.ride.itinerary }] : []
-    );
+      .where(condition);
   }
 }
