@@ -57,8 +57,7 @@ export async function startDevSystem({
     /** Resolves once dispatch and the server have done what became due. */
     async advanceClock(seconds: number): Promise<void> {
       clock.advanceTime(seconds);
-      await dispatch.playDueEvents();
-      await dispatch.sendPositions();
+      await dispatch.reportProgress();
       await reconciliation.reconcile();
     },
 

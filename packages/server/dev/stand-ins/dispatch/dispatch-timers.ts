@@ -21,7 +21,7 @@ export function startDispatchTimers(dispatch: FakeDispatch): () => void {
       SCRIPT_INTERVAL_MS
     ),
     setInterval(
-      () => void dispatch.sendPositions().catch(logDeliveryFailure),
+      () => void dispatch.reportProgress().catch(logDeliveryFailure),
       POSITION_INTERVAL_MS
     ),
   ];

@@ -6,10 +6,11 @@ import {
   MINUTE_MS,
   SECOND_MS,
 } from '../../../src/common/duration.js';
-import type {
-  BookingSnapshot,
-  BookingStatus,
-  RidePosition,
+import {
+  type BookingSnapshot,
+  bookingSnapshotSchema,
+  type BookingStatus,
+  type RidePosition,
 } from '../../../src/dispatch-client/dispatch-contract.js';
 import { getLegProgress, type Leg } from './leg.js';
 import type { OfferPlan } from './plan-offers.js';
@@ -59,25 +60,15 @@ export class FakeBooking {
       0,
       bookedAt.getTime() + MIN_PICKUP_LEAD_MS - Date.parse(pickupFrom)
     );
-    this.snapshot = {
+    this.snapshot = bookingSnapshotSchema.parse({
       rideId,
       version: 1,
       updatedAt: bookedAt.toISOString(),
       status: 'booked',
-      vehicle: null,
       pickupEta: shiftTime(pickupFrom, shiftMs),
       dropoffEta: shiftTime(arrivalEta, shiftMs),
       routePolyline,
-      remainingPolyline: null,
-      assignedAt: null,
-      arrivedAt: null,
-      boardedAt: null,
-      completedAt: null,
-      noShowAt: null,
-      cancelledAt: null,
-      cancelledBy: null,
-      refundedAt: null,
-    };
+    });
   }
 
   get isActive(): boolean {

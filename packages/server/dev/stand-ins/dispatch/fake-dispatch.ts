@@ -116,19 +116,16 @@ export class FakeDispatch {
     const snapshot = this.applyEvent(rideId, event);
     await this.webhooks.sendSnapshot(snapshot);
     if (event.type === 'assign_vehicle' || event.type === 'resume_positions') {
-      await this.sendPositions([rideId]);
+      await this.sendPositions([rideId], this.clock.now());
     }
     return snapshot;
   }
 
-  async sendPositions(
-    rideIds = [...this.bookings.keys()],
-    time = this.clock.now()
-  ): Promise<void> {
-    const positions = rideIds.flatMap(
-      rideId => this.bookings.get(rideId)?.getPosition(time) ?? []
-    );
-    await this.webhooks.sendPositions(positions);
+  /** Events go first: a position must not postdate an event that it lacks. */
+  async reportProgress(): Promise<void> {
+    const time = this.clock.now();
+    await this.playDueEvents();
+    await this.sendPositions([...this.bookings.keys()], time);
   }
 
   /** In automatic mode, applies and sends every scripted event that is due. */
@@ -148,6 +145,14 @@ export class FakeDispatch {
         step = getNextScriptStep(booking);
       }
     }
+  }
+
+  private sendPositions(rideIds: string[], time: Date): Promise<void> {
+    return this.webhooks.sendPositions(
+      rideIds.flatMap(
+        rideId => this.bookings.get(rideId)?.getPosition(time) ?? []
+      )
+    );
   }
 
   private deleteExpiredPlans(): void {
