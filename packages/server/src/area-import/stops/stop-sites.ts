@@ -133,7 +133,10 @@ export function listPlaceSites(
       return [createSite(position, place.name, RECOGNIZABILITY.frontDoor)];
     }
     const { streetName } = position;
-    const name = streetName ? `${streetName} (bei ${place.name})` : place.name;
+    const name =
+      streetName && streetName !== place.name
+        ? `${streetName} (bei ${place.name})`
+        : place.name;
     return [createSite(position, name, RECOGNIZABILITY.nearby)];
   });
 }
