@@ -37,7 +37,8 @@ const FOOTPRINTS: Record<Footprint, string> = {
 };
 
 function parseTag(tag: string): OsmTags {
-  return Object.fromEntries([tag.split('=')]);
+  const [key = '', value] = tag.split('=');
+  return { [key]: value };
 }
 
 /** Runs before side streets grow, so that they keep clear of the grounds. */
