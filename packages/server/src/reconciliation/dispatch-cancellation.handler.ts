@@ -5,6 +5,7 @@ import type { DueWorkHandler } from '../database/due-work.js';
 import { DispatchClient } from '../dispatch-client/dispatch-client.service.js';
 import { RideWriterService } from '../rides/ride-writer.service.js';
 import { type LeasedRide, RidesRepository } from '../rides/rides.repository.js';
+import { waiveCancellationFee } from '../rides/rules/ride-endings.js';
 import { applySnapshot } from '../rides/rules/ride-snapshots.js';
 
 @Injectable()
@@ -26,10 +27,12 @@ export class DispatchCancellationHandler implements DueWorkHandler<LeasedRide> {
   }
 
   async processRow({ id }: LeasedRide): Promise<void> {
-    // The snapshot reveals an operator's cancellation whose webhook was lost.
+    // The response reveals whether dispatch had cancelled or lost the booking.
     const snapshot = await this.dispatchClient.cancelBooking(id);
     await this.rideWriter.changeRide(id, (ride, now) => ({
-      ...(snapshot ? applySnapshot(ride, snapshot, now) : ride),
+      ...(snapshot
+        ? applySnapshot(ride, snapshot, now)
+        : waiveCancellationFee(ride, now)),
       cancellationDueAt: null,
     }));
   }

@@ -118,6 +118,16 @@ test('when cancellation and boarding race, the first commit decides the charge',
   ]);
 });
 
+test('the fee is waived if dispatch had lost the booking', async () => {
+  const { rider, ride } = await createRideWithFee();
+  system.dispatch.forgetBooking(ride.id);
+  await rider.cancelRide(ride.id, 350).expect(200);
+  await system.recoverFromFaults();
+  expect(await listLedgerStatuses(ride.id)).toEqual([
+    expect.toBeOneOf(['released', 'refunded']),
+  ]);
+});
+
 describe("the operator's cancellation", () => {
   test('is free, also on board', async () => {
     const { ride } = await createRideAfter(

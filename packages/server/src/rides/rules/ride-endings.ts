@@ -54,6 +54,12 @@ export function cancelAsOperator(ride: RideRow, cancelledAt: Date): RideRow {
   return appendEvent(cancelledRide, 'cancelled', cancelledAt);
 }
 
+/** Lifts the rider's cancellation fee when no vehicle would have come anyway. */
+export function waiveCancellationFee(ride: RideRow, now: Date): RideRow {
+  const isFeeOwed = ride.cancelReason === 'rider' && !ride.isFareWaived;
+  return isFeeOwed ? cancelAsOperator(ride, now) : ride;
+}
+
 /** Ends a ride that dispatch has lost or never finished, and tells dispatch. */
 export function abandonRide(ride: RideRow, now: Date): RideRow {
   return { ...cancelAsOperator(ride, now), cancellationDueAt: now };

@@ -8,6 +8,7 @@ import {
   closeAttempt,
   completeRide,
   reportNoShow,
+  waiveCancellationFee,
 } from './ride-endings.js';
 import { appendEvent, silenceSkippedEvents } from './ride-events.js';
 import {
@@ -131,14 +132,11 @@ function applyToEndedRide(
   snapshot: BookingSnapshot,
   now: Date
 ): RideRow {
-  const hasRiderPaidFee = ride.cancelReason === 'rider' && !ride.isFareWaived;
   const hasOperatorCancelled =
     snapshot.cancelledBy === 'operator' ||
     (snapshot.noShowAt !== null &&
       new Date(snapshot.noShowAt) < getVehicleWaitEnd(ride));
-  return hasRiderPaidFee && hasOperatorCancelled
-    ? cancelAsOperator(ride, now)
-    : ride;
+  return hasOperatorCancelled ? waiveCancellationFee(ride, now) : ride;
 }
 
 export function applySnapshot(
