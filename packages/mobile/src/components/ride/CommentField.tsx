@@ -11,6 +11,8 @@ import { spacing } from '../../theme';
 import { AppText } from '../AppText';
 import { TextField } from '../TextField';
 
+const LINE_HEIGHT = 22;
+
 type CommentFieldProps = {
   comment: string;
   error: string | undefined;
@@ -52,7 +54,9 @@ export function CommentField({ comment, error, onChange }: CommentFieldProps) {
 
 const styles = StyleSheet.create({
   input: {
-    height: 108,
+    minHeight: spacing.m + 5 * LINE_HEIGHT,
+    maxHeight: spacing.m + 8 * LINE_HEIGHT,
+    lineHeight: LINE_HEIGHT,
     marginRight: spacing.m,
     marginBottom: spacing.xxxl,
     paddingBottom: 0,

@@ -19,6 +19,7 @@ import type { Ride } from '../../services/types';
 import { spacing, useTheme } from '../../theme';
 import { AppText } from '../AppText';
 import { Card } from '../Card';
+import { IconCircle } from '../IconCircle';
 import { Shuttle } from '../illustrations/Shuttle';
 import { Touchable } from '../Touchable';
 import { JourneyTrack } from './JourneyTrack';
@@ -40,7 +41,7 @@ function RideCard({ ride }: RideCardProps) {
   const { formatTimeRange } = useFormatter();
   const position = useAppStore('location', state => state.coordinate);
   const walk = getWalkProgress(getPlannedWalk(ride), position);
-  const { title, detail, progress } = useRideStatus(ride, walk);
+  const { title, detail, progress, symbol } = useRideStatus(ride, walk);
 
   const pickup = t('ride.pickupWindow', {
     window: formatTimeRange(ride.pickupFrom, ride.pickupTo),
@@ -65,7 +66,8 @@ function RideCard({ ride }: RideCardProps) {
               {detail}
             </AppText>
           </View>
-          {!isLargeText && <Shuttle width={64} />}
+          {!isLargeText &&
+            (symbol ? <IconCircle {...symbol} /> : <Shuttle width={64} />)}
           <ChevronRight size={18} color={colors.secondaryText} />
         </View>
         {progress && <JourneyTrack progress={progress} />}

@@ -37,6 +37,7 @@ export function MapLabel({
       isAnimated={isAnimated}
       appearanceKey={`${colorScheme}/${placement}/${text}`}
       zIndex={mapLayers.label}
+      testID="map-label"
     >
       <View style={[styles.frame, styles[placement]]}>
         <View style={styles.pill}>
@@ -56,6 +57,8 @@ const useStyles = createStylesHook(({ colors, floatingShadow }) => ({
   pill: {
     paddingHorizontal: 10,
     paddingVertical: spacing.xs,
+    borderWidth: 1,
+    borderColor: colors.border,
     borderRadius: 10,
     backgroundColor: colors.card,
     boxShadow: floatingShadow,

@@ -33,7 +33,7 @@ export function PaymentRow({ ride }: PaymentRowProps) {
 }
 
 function describePayment(
-  { payment, chargedCents }: Ride,
+  { state, payment, chargedCents }: Ride,
   t: TFunction,
   { formatMoney }: Formatter
 ) {
@@ -41,9 +41,10 @@ function describePayment(
   const values = { card, amount: formatMoney(payment.amountCents) };
 
   if (chargedCents > 0) {
+    const paidKey = state === 'cancelled' ? 'feePaid' : 'paid';
     return payment.status === 'captured'
       ? {
-          title: t('ride.payment.paid', values),
+          title: t(`ride.payment.${paidKey}`, values),
           subtitle: t('ride.payment.receiptSent'),
         }
       : { title: t('ride.payment.due', values), subtitle: card };

@@ -45,16 +45,25 @@ export function RatingForm({ ride, isSubmitted, onSubmit }: RatingFormProps) {
   });
   const starsError = submitCount > 0 ? errors.stars : undefined;
   useAnnouncement(starsError);
+  // With large text, the stars are out of sight when the button is pressed.
+  const starsAlert = starsError ? (
+    <AppText role="alert" variant="caption" color="error" align="center">
+      {starsError}
+    </AppText>
+  ) : null;
 
   return (
     <Screen
       title={t('rating.title')}
       footer={
-        <Button
-          label={t('rating.submit')}
-          isLoading={isSubmitted}
-          onPress={submitForm}
-        />
+        <>
+          {isLargeText && starsAlert}
+          <Button
+            label={t('rating.submit')}
+            isLoading={isSubmitted}
+            onPress={submitForm}
+          />
+        </>
       }
     >
       <View style={styles.intro}>
@@ -79,11 +88,7 @@ export function RatingForm({ ride, isSubmitted, onSubmit }: RatingFormProps) {
           stars={values.stars}
           onChange={stars => void setFieldValue('stars', stars)}
         />
-        {starsError ? (
-          <AppText role="alert" variant="caption" color="error" align="center">
-            {starsError}
-          </AppText>
-        ) : null}
+        {!isLargeText && starsAlert}
       </View>
       <View style={styles.tagsTitle}>
         <SectionTitle title={t('rating.tagsTitle')} />

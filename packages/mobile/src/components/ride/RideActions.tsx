@@ -5,6 +5,7 @@ import Phone from 'lucide-react-native/icons/phone';
 import Repeat from 'lucide-react-native/icons/repeat';
 import Star from 'lucide-react-native/icons/star';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
 import { isBeforeBoarding } from '../../helpers/ride/ridePhase';
 import { isRideActive } from '../../helpers/rideStates';
@@ -19,6 +20,9 @@ import { AppText } from '../AppText';
 import { Button } from '../Button';
 import { ButtonRow } from '../ButtonRow';
 import { CancelRideButton } from './CancelRideButton';
+
+/** On a narrower screen, the icon would push the two buttons onto two lines. */
+const MIN_WIDTH_FOR_ICON = 350;
 
 type RideActionsProps = {
   ride: Ride;
@@ -40,6 +44,7 @@ function ActiveRideActions({ ride }: RideActionsProps) {
   const { phone } = useArea().operator;
   const isOnline = useIsOnline();
   const callSupport = useCallSupport();
+  const { width } = useWindowDimensions();
   const canCancel = isBeforeBoarding(ride);
 
   return (
@@ -52,7 +57,7 @@ function ActiveRideActions({ ride }: RideActionsProps) {
       <ButtonRow>
         <Button
           variant="secondary"
-          icon={Phone}
+          icon={width < MIN_WIDTH_FOR_ICON ? undefined : Phone}
           label={t('common.callSupport')}
           onPress={callSupport}
         />

@@ -12,6 +12,7 @@ import type { Ride } from '../../services/types';
 import { spacing } from '../../theme';
 import { AppText } from '../AppText';
 import { Badge } from '../Badge';
+import { IconCircle } from '../IconCircle';
 import { SplitRow } from '../SplitRow';
 import { JourneyTrack } from './JourneyTrack';
 import { PickupCountdown } from './PickupCountdown';
@@ -24,15 +25,14 @@ type RideHeaderProps = {
 export function RideHeader({ ride, walk }: RideHeaderProps) {
   const { t } = useTranslation();
   const headingRef = useHeadingFocus();
-  const { title, detail, badge, progress, isPositionDelayed } = useRideStatus(
-    ride,
-    walk
-  );
+  const { title, detail, badge, progress, symbol, isPositionDelayed } =
+    useRideStatus(ride, walk);
   const delayWarning = isPositionDelayed && t('ride.status.positionDelayed');
   useAnnouncement(delayWarning || null);
 
   return (
     <View style={styles.header}>
+      {symbol && <IconCircle {...symbol} size={52} />}
       <SplitRow
         align="flex-start"
         value={

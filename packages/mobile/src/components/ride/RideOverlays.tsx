@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { getRideDestination, getRideOrigin } from '../../helpers/geometry';
 import { getRidePhase, isBeforeBoarding } from '../../helpers/ride/ridePhase';
-import type { Walk } from '../../helpers/ride/walkProgress';
+import type { WalkProgress } from '../../helpers/ride/walkProgress';
 import { useFormatter } from '../../hooks/useFormatter';
 import type { Ride } from '../../services/types';
 import { DestinationMarker } from '../map/DestinationMarker';
@@ -16,7 +16,7 @@ import { MapLabel } from './MapLabel';
 
 type RideOverlaysProps = {
   ride: Ride;
-  walk: Walk;
+  walk: WalkProgress;
 };
 
 export function RideOverlays({ ride, walk }: RideOverlaysProps) {
@@ -25,7 +25,9 @@ export function RideOverlays({ ride, walk }: RideOverlaysProps) {
   }
 
   const isDroppedOff = ride.state === 'completed';
-  const finalWalk = isDroppedOff ? walk.route : ride.walkFromStop;
+  const finalWalk = isDroppedOff
+    ? walk.remainingPolyline
+    : ride.walkFromStop.polyline;
   return (
     <>
       {!isDroppedOff && (
@@ -34,8 +36,8 @@ export function RideOverlays({ ride, walk }: RideOverlaysProps) {
           <StopMarker coordinate={ride.pickupStop} isMinor />
         </>
       )}
-      <RouteLine kind="walk" polyline={finalWalk.polyline} />
-      <StopMarker coordinate={ride.dropoffStop} />
+      <RouteLine kind="walk" polyline={finalWalk} />
+      <StopMarker coordinate={ride.dropoffStop} isMinor={isDroppedOff} />
       <DestinationMarker coordinate={getRideDestination(ride)} />
       {ride.state === 'on_board' && <LiveVehicle ride={ride} />}
       {isDroppedOff && <RiderMarker />}
@@ -50,7 +52,7 @@ function PickupOverlays({ ride, walk }: RideOverlaysProps) {
 
   return (
     <>
-      <RouteLine kind="walk" polyline={walk.route.polyline} />
+      <RouteLine kind="walk" polyline={walk.remainingPolyline} />
       <StopMarker coordinate={ride.pickupStop} />
       {getRidePhase(ride) === 'walk' && (
         <MapLabel

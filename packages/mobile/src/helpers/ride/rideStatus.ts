@@ -1,6 +1,10 @@
 // The headline of a ride: where it stands, in a title and one more line.
 
 import type { TFunction } from 'i18next';
+import type { LucideIcon } from 'lucide-react-native';
+import CircleX from 'lucide-react-native/icons/circle-x';
+import ClockAlert from 'lucide-react-native/icons/clock-alert';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 
 import type { Ride } from '../../services/types';
 import type { Tone } from '../../theme';
@@ -18,6 +22,12 @@ import type { WalkProgress } from './walkProgress';
 /** From this age on, a position's age is told in minutes. */
 const MAX_AGE_IN_SECONDS = 120;
 
+const ENDING_SYMBOLS = {
+  cancelledByRider: { icon: CircleX, tone: 'neutral' },
+  cancelledByOperator: { icon: TriangleAlert, tone: 'error' },
+  noShow: { icon: ClockAlert, tone: 'warning' },
+} as const;
+
 export interface RideStatus {
   title: string;
   detail: string;
@@ -25,6 +35,8 @@ export interface RideStatus {
   isPositionDelayed?: boolean;
   /** Absent for a ride that ended before the drop-off. */
   progress?: JourneyProgress;
+  /** Present for a ride that ended before the drop-off. */
+  symbol?: { icon: LucideIcon; tone: Tone };
 }
 
 export interface JourneyProgress {
@@ -58,6 +70,7 @@ export function describeRideStatus(input: StatusInput): RideStatus {
       return describeFinalWalk(input);
     default:
       return {
+        symbol: ENDING_SYMBOLS[phase],
         title: t(`ride.ended.${phase}.title`),
         detail: t(`ride.ended.${phase}.detail`, {
           destination: ride.destAddress,

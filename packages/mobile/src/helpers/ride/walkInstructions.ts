@@ -75,6 +75,9 @@ export function describeNextStep(
     case 'untracked':
       return instruction;
     case 'onRoute':
+      if (step.maneuver === 'arrive') {
+        return describeLastStretch(route, progress, t, formatter);
+      }
       return {
         ...instruction,
         subtitle: t('ride.walk.inDistance', {
@@ -90,6 +93,24 @@ export function describeNextStep(
         }),
       };
   }
+}
+
+function describeLastStretch(
+  { steps }: Walk['route'],
+  { nextStepIndex, distanceToStepM }: WalkProgress,
+  t: TFunction,
+  { formatDistance }: Formatter
+): WalkInstruction {
+  const street = steps[nextStepIndex - 1]?.streetName;
+  return {
+    icon: ArrowUp,
+    title: street
+      ? t('ride.walk.follow', { street })
+      : t('ride.walk.followPath'),
+    subtitle: t('ride.walk.forDistance', {
+      distance: formatDistance(distanceToStepM),
+    }),
+  };
 }
 
 function describeManeuver(

@@ -1,5 +1,6 @@
 // Where on a walking route the rider is, and what is left of it.
 
+import polyline from '@mapbox/polyline';
 import { nearestPointOnLine } from '@turf/nearest-point-on-line';
 
 import type { Coordinate } from '../../platform/map';
@@ -27,6 +28,7 @@ export interface WalkProgress {
   status: 'untracked' | 'onRoute' | 'offRoute' | 'arrived';
   remainingM: number;
   remainingMinutes: number;
+  remainingPolyline: string;
   /** From 0 at the route's start to 1 at its end. */
   fraction: number;
   nextStepIndex: number;
@@ -54,6 +56,7 @@ export function getWalkProgress(
       status: 'untracked',
       remainingM: route.distanceM,
       remainingMinutes: Math.max(route.minutes, 1),
+      remainingPolyline: route.polyline,
       fraction: 0,
       nextStepIndex: 0,
       distanceToStepM: 0,
@@ -61,7 +64,7 @@ export function getWalkProgress(
     };
   }
 
-  const { walkedM, distanceToRouteM } = match;
+  const { walkedM, distanceToRouteM, remainingPolyline } = match;
   const isOffRoute = distanceToRouteM > OFF_ROUTE_DISTANCE_M;
   const hasArrived = getDistanceM(position, target) <= ARRIVAL_DISTANCE_M;
   const lengthM = Math.max(route.distanceM, 1);
@@ -76,6 +79,7 @@ export function getWalkProgress(
       Math.round((route.minutes * remainingM) / lengthM),
       1
     ),
+    remainingPolyline: hasArrived ? '' : remainingPolyline,
     fraction: hasArrived ? 1 : Math.min(walkedM / lengthM, 1),
     distanceToRouteM,
     ...findNextStep(route, walkedM),
@@ -87,12 +91,22 @@ function matchToRoute(route: WalkingRoute, position: Coordinate) {
   if (coordinates.length < 2) {
     return null;
   }
-  const { totalDistance, pointDistance } = nearestPointOnLine(
+  const { geometry, properties } = nearestPointOnLine(
     { type: 'LineString', coordinates },
     toPosition(position),
     { units: 'meters' }
-  ).properties;
-  return { walkedM: totalDistance, distanceToRouteM: pointDistance };
+  );
+  return {
+    walkedM: properties.totalDistance,
+    distanceToRouteM: properties.pointDistance,
+    remainingPolyline: polyline.fromGeoJSON({
+      type: 'LineString',
+      coordinates: [
+        geometry.coordinates,
+        ...coordinates.slice(properties.segmentIndex + 1),
+      ],
+    }),
+  };
 }
 
 function findNextStep({ steps }: WalkingRoute, walkedM: number) {

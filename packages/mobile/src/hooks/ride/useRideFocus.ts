@@ -14,6 +14,7 @@ import { useVehiclePosition } from './useVehicleTrack';
 import type { WalkGuidance } from './useWalkGuidance';
 
 const MIN_APPROACH_RADIUS_M = 256;
+const PADDING_SHARE = 0.12;
 
 export function useRideFocus(ride: Ride, guidance: WalkGuidance): MapFocus {
   const phase = getRidePhase(ride);
@@ -24,29 +25,40 @@ export function useRideFocus(ride: Ride, guidance: WalkGuidance): MapFocus {
     ...(guidance.position ? [guidance.position] : []),
   ];
 
-  switch (phase) {
-    case 'walk':
-    case 'arrived':
-    case 'droppedOff':
-      return { key: phase, coordinates: walkCoordinates };
-    case 'approach':
-      return {
-        key: phase,
-        coordinates: [
+  function getCoordinates(): Coordinate[] {
+    switch (phase) {
+      case 'walk':
+      case 'arrived':
+      case 'droppedOff':
+        return walkCoordinates;
+      case 'approach':
+        return [
           ...walkCoordinates,
           ...getApproachCoordinates(ride, approachRadiusM),
-        ],
-      };
-    default:
-      return {
-        key: phase,
-        coordinates: [
+        ];
+      default:
+        return [
           ...decodePolyline(ride.routePolyline),
           ...decodePolyline(ride.remainingPolyline ?? ''),
           getRideDestination(ride),
-        ],
-      };
+        ];
+    }
   }
+
+  return { key: phase, coordinates: getPaddedCorners(getCoordinates()) };
+}
+
+/** Leaves room for a label at either side, and for a banner at the top. */
+function getPaddedCorners(coordinates: Coordinate[]): Coordinate[] {
+  const lats = coordinates.map(({ lat }) => lat);
+  const lngs = coordinates.map(({ lng }) => lng);
+  const [south, north] = [Math.min(...lats), Math.max(...lats)];
+  const [west, east] = [Math.min(...lngs), Math.max(...lngs)];
+  const sidePadding = (east - west) * PADDING_SHARE;
+  return [
+    { lat: south, lng: west - sidePadding },
+    { lat: north + (north - south) * PADDING_SHARE, lng: east + sidePadding },
+  ];
 }
 
 /**

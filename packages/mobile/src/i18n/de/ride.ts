@@ -15,7 +15,7 @@ export const ride: typeof english = {
     arrivingNow: 'Kommt jetzt',
     arrivingAbout: 'Kommt gegen {{time}}',
     arrived: 'Ihr Shuttle ist da',
-    waitsUntil: 'Wartet bis {{time}} Uhr: {{stop}}',
+    waitsUntil: 'Wartet bis {{time}} Uhr · {{stop}}',
     dropoffIn: 'Ausstieg in {{minutes}}',
     dropoffNow: 'Ausstieg jetzt',
     dropoffAbout: 'Ausstieg gegen {{time}}',
@@ -41,7 +41,7 @@ export const ride: typeof english = {
     noShow: {
       title: 'Shuttle verpasst',
       detail:
-        'Ihr Shuttle hat am Haltepunkt {{stop}} gewartet und musste weiterfahren.',
+        'Ihr Shuttle hat am Haltepunkt {{stop}} gewartet und musste weiterfahren. Dafür fällt der volle Fahrpreis an.',
     },
     bookAgain: 'Erneut buchen',
   },
@@ -67,12 +67,14 @@ export const ride: typeof english = {
     showDirections: 'Wegbeschreibung anzeigen',
     distanceToStop: '{{distance}} zum Haltepunkt · {{minutes}}',
     inDistance: 'in {{distance}}',
-    forDistance: '{{distance}} weit',
+    forDistance: 'für {{distance}}',
     then: 'dann {{distance}}',
     returnToRoute: 'Zurück zur Route gehen',
     distanceToRoute: '{{distance}} entfernt',
     arrive: 'Ankunft: {{target}}',
     onto: '{{instruction}} auf {{street}}',
+    follow: 'Weiter auf {{street}}',
+    followPath: 'Dem Weg folgen',
     departOn: 'Start auf {{street}}',
     maneuvers: {
       depart: 'Losgehen',
@@ -95,16 +97,17 @@ export const ride: typeof english = {
   payment: {
     reserved: '{{amount}} reserviert auf {{card}}',
     paid: '{{amount}} bezahlt',
+    feePaid: '{{amount}} Stornogebühr bezahlt',
     receiptSent: 'Beleg per E-Mail gesendet',
     due: '{{amount}} werden abgebucht',
     free: 'Keine Kosten',
     releasing: '{{amount}} auf {{card}} werden freigegeben',
-    released: '{{amount}} auf {{card}} freigegeben',
+    released: '{{amount}} freigegeben, {{card}}',
     refunding: '{{amount}} werden erstattet',
     refunded: '{{amount}} erstattet',
   },
   cancel: {
-    action: 'Fahrt stornieren',
+    action: 'Stornieren',
     title: 'Fahrt stornieren?',
     freeMessage:
       'Die Stornierung ist kostenlos. Wir geben die reservierten {{amount}} wieder frei.',
@@ -112,8 +115,7 @@ export const ride: typeof english = {
       'Ihr Shuttle ist schon unterwegs. Deshalb berechnen wir den vollen Fahrpreis.',
     fee: 'Stornogebühr',
     feeChangedTitle: 'Die Gebühr hat sich geändert',
-    feeChangedMessage:
-      'Ihre Fahrt ist noch gebucht. Bitte bestätigen Sie erneut.',
+    feeChangedMessage: 'Ihre Fahrt ist noch nicht storniert.',
     confirmFree: 'Kostenlos stornieren',
     confirmWithFee: 'Für {{fee}} stornieren',
     keep: 'Fahrt behalten',
@@ -163,7 +165,7 @@ export const ride: typeof english = {
       body: 'Ausstieg gegen {{dropoffTime}} Uhr am Haltepunkt {{dropoffStop}}.',
     },
     dropoff_eta_changed: {
-      title: 'Neue Ankunftszeit {{dropoffTime}} Uhr',
+      title: 'Neue Ankunftszeit {{dropoffTime}}',
       body: '$t(ride.poolingNote)',
     },
     completed: {

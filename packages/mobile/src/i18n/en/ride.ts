@@ -37,7 +37,8 @@ export const ride = {
     },
     noShow: {
       title: 'We missed you',
-      detail: 'Your shuttle waited at {{stop}} and had to move on.',
+      detail:
+        'Your shuttle waited at {{stop}} and had to move on. A missed ride costs the full fare.',
     },
     bookAgain: 'Book again',
   },
@@ -69,6 +70,8 @@ export const ride = {
     distanceToRoute: '{{distance}} away',
     arrive: 'Arrive at {{target}}',
     onto: '{{instruction}} onto {{street}}',
+    follow: 'Follow {{street}}',
+    followPath: 'Follow the path',
     departOn: 'Start on {{street}}',
     maneuvers: {
       depart: 'Start walking',
@@ -91,6 +94,7 @@ export const ride = {
   payment: {
     reserved: '{{amount}} reserved on {{card}}',
     paid: '{{amount}} paid',
+    feePaid: '{{amount}} cancellation fee paid',
     receiptSent: 'Receipt sent by e-mail',
     due: '{{amount}} will be charged',
     free: 'No charge',
@@ -108,12 +112,12 @@ export const ride = {
       'Your shuttle is already on its way, so cancelling costs the full fare.',
     fee: 'Cancellation fee',
     feeChangedTitle: 'The fee has changed',
-    feeChangedMessage: 'Your ride is still booked. Please confirm again.',
+    feeChangedMessage: 'We haven’t cancelled your ride yet.',
     confirmFree: 'Cancel for free',
     confirmWithFee: 'Cancel and pay {{fee}}',
     keep: 'Keep my ride',
     tooLate: 'This ride can no longer be cancelled',
-    offline: 'You can’t cancel while offline. Call us on {{phone}}.',
+    offline: 'Cancelling needs a connection. You can call us on {{phone}}.',
   },
   announcements: {
     walk: 'Your ride is booked. Walk to {{pickupStop}}.',

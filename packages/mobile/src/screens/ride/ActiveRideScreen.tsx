@@ -43,7 +43,7 @@ function RideMap({ ride }: RideMapProps) {
   return (
     <MapScreenLayout
       focus={focus}
-      overlays={<RideOverlays ride={ride} walk={guidance.walk} />}
+      overlays={<RideOverlays ride={ride} walk={guidance.progress} />}
       header={<BackButton isFloating />}
       footer={<RideActions ride={ride} />}
     >

@@ -1,0 +1,249 @@
+// The phases of the active ride, from the approach to its end.
+
+import { screen } from '@testing-library/react-native';
+
+import {
+  advanceTime,
+  applyChange,
+  createApproachingRide,
+  createArrivedRide,
+  createBookedRide,
+  createCancelledRide,
+  createCompletedRide,
+  createNoShowRide,
+  createOnBoardRide,
+  createPayment,
+  createRating,
+  createVehicle,
+  DEMO_TRIP,
+  DESTINATION,
+  getTimeIn,
+  queryMapElement,
+  shiftRide,
+} from '../../../test/support';
+import {
+  renderRideScreen,
+  sendPosition,
+} from '../../../test/support/rideScreen';
+
+const STOP_NAME = DEMO_TRIP.pickupStop.name;
+
+function queryHeading(name) {
+  return screen.queryByRole('heading', { name });
+}
+
+function queryDelayLabel() {
+  return screen.queryByText('Position delayed', {
+    includeHiddenElements: true,
+  });
+}
+
+describe('before the vehicle approaches', () => {
+  test('shows the pickup window and the reserved fare', async () => {
+    await renderRideScreen(createBookedRide());
+    expect(
+      screen.getByLabelText(
+        'Pickup 09:46–09:51, €3.50 reserved on Visa •••• 4242'
+      )
+    ).toBeOnTheScreen();
+  });
+
+  test('counts down on server time, whatever the phone’s clock says', async () => {
+    await renderRideScreen(createBookedRide(), {
+      arrange: ({ backend }) => backend.setServerTime(getTimeIn(2)),
+    });
+    await advanceTime(28_000);
+    expect(screen.getByText('2:32')).toBeOnTheScreen();
+  });
+
+  test('stops counting when the pickup window has begun', async () => {
+    await renderRideScreen(shiftRide(createBookedRide(), -6));
+    expect(screen.getByLabelText('Now pickup window')).toBeOnTheScreen();
+  });
+});
+
+describe('vehicle approaching', () => {
+  test('reads the vehicle as one sentence', async () => {
+    await renderRideScreen(createApproachingRide());
+    expect(
+      screen.getByLabelText(
+        'Your shuttle: Blue electric minibus, number plate AUB OR 204E'
+      )
+    ).toBeOnTheScreen();
+  });
+
+  test('a position moves and turns the marker', async () => {
+    const { backend } = await renderRideScreen(createApproachingRide());
+    const vehicle = createVehicle({
+      lng: 11.5,
+      heading: 90,
+      updatedAt: getTimeIn(0.1),
+    });
+    await sendPosition(backend, { vehicle });
+    expect(queryMapElement('vehicle-marker').props).toMatchObject({
+      coordinate: { lng: 11.5 },
+      heading: 90,
+      isAnimated: true,
+    });
+  });
+
+  test('a position updates the ETA', async () => {
+    const { backend } = await renderRideScreen(createApproachingRide());
+    await sendPosition(backend, { pickupEta: getTimeIn(1) });
+    expect(queryHeading('Arriving in 1 min')).toBeOnTheScreen();
+  });
+
+  test('an ETA after the pickup window shows the delay', async () => {
+    await renderRideScreen(createApproachingRide({ pickupEta: getTimeIn(9) }));
+    expect(screen.getByText('+3 min')).toBeOnTheScreen();
+  });
+
+  test('a position is live at 30 s and delayed at 31 s', async () => {
+    await renderRideScreen(createApproachingRide());
+    await advanceTime(30_000);
+    expect(queryDelayLabel()).toBeNull();
+    await advanceTime(1000);
+    expect(queryDelayLabel()).not.toBeNull();
+  });
+
+  test('a delayed position greys the marker and names its age', async () => {
+    await renderRideScreen(createApproachingRide(), {
+      arrange: ({ backend }) => backend.setServerTime(getTimeIn(0.8)),
+    });
+    expect(queryMapElement('vehicle-marker').props.appearanceKey).toBe(
+      'delayed'
+    );
+    expect(queryHeading('Arriving about 09:43')).toBeOnTheScreen();
+    expect(screen.getByText('Last update 48 seconds ago')).toBeOnTheScreen();
+  });
+
+  test('a new position ends the delay', async () => {
+    const vehicle = createVehicle({ updatedAt: getTimeIn(-1) });
+    const { backend } = await renderRideScreen(
+      createApproachingRide({ vehicle })
+    );
+    await sendPosition(backend);
+    expect(queryDelayLabel()).toBeNull();
+  });
+
+  test('the camera closes in when the vehicle is much nearer', async () => {
+    const { backend } = await renderRideScreen(createApproachingRide());
+    const { zoom } = queryMapElement('map').props.camera;
+    const { lat, lng } = DEMO_TRIP.pickupStop;
+    await sendPosition(backend, {
+      vehicle: createVehicle({ lat, lng, updatedAt: getTimeIn(0.1) }),
+    });
+    expect(queryMapElement('map').props.camera.zoom).toBeGreaterThan(zoom);
+  });
+
+  test('an arrived vehicle says until when it waits', async () => {
+    await renderRideScreen(createArrivedRide());
+    expect(queryHeading('Your shuttle is here')).toBeOnTheScreen();
+    expect(
+      screen.getByText(`Waits at ${STOP_NAME} until 09:48`)
+    ).toBeOnTheScreen();
+  });
+
+  test('the walk and cancelling stay available until boarding', async () => {
+    await renderRideScreen(createArrivedRide());
+    expect(queryMapElement('walk-route')).not.toBeNull();
+    expect(screen.getByRole('button', { name: 'Cancel ride' })).toBeEnabled();
+  });
+});
+
+describe('on board', () => {
+  test('shows the drop-off stop and its ETA', async () => {
+    await renderRideScreen(createOnBoardRide());
+    expect(queryHeading('Drop-off in 7 min')).toBeOnTheScreen();
+    expect(
+      screen.getByText(`09:48 at ${DEMO_TRIP.dropoffStop.name}`)
+    ).toBeOnTheScreen();
+  });
+
+  test('cannot be cancelled', async () => {
+    await renderRideScreen(createOnBoardRide());
+    expect(screen.queryByRole('button', { name: 'Cancel ride' })).toBeNull();
+  });
+
+  test.each([
+    [1, '+1 min'],
+    [-2, '−2 min'],
+  ])('a change of %d minutes shows the pooling note', async (minutes, text) => {
+    await renderRideScreen(createOnBoardRide({ poolingDelayMinutes: minutes }));
+    expect(
+      screen.getByText(`Route adjusted for shared passengers, ${text}`)
+    ).toBeOnTheScreen();
+  });
+
+  test('an unchanged drop-off has no pooling note', async () => {
+    await renderRideScreen(createOnBoardRide());
+    expect(screen.queryByText(/Route adjusted/)).toBeNull();
+  });
+});
+
+describe('dropped off', () => {
+  test('"Done" ends the final walk', async () => {
+    const { user, context } = await renderRideScreen(createCompletedRide());
+    await user.press(screen.getByRole('button', { name: 'Done' }));
+    expect(queryHeading('Almost there')).toBeNull();
+    expect(context.stores.currentRide.getState().rideId).toBeNull();
+  });
+
+  test('the final walk ends after 30 minutes, and not before', async () => {
+    const { context } = await renderRideScreen(
+      shiftRide(createCompletedRide(), -29.95)
+    );
+    await advanceTime(2000);
+    expect(queryHeading('Almost there')).toBeOnTheScreen();
+    await advanceTime(2000);
+    expect(queryHeading('Almost there')).toBeNull();
+    expect(context.stores.currentRide.getState().rideId).toBeNull();
+  });
+
+  test('a rated ride keeps its final walk, without a second rating', async () => {
+    await renderRideScreen(
+      createCompletedRide({ rating: createRating(), canRate: false })
+    );
+    expect(queryHeading('Almost there')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Rate ride' })).toBeNull();
+  });
+
+  test('the fare reads as paid only once it is captured', async () => {
+    const { backend } = await renderRideScreen(
+      createCompletedRide({ payment: createPayment() })
+    );
+    expect(screen.getByText('€3.50 will be charged')).toBeOnTheScreen();
+    await applyChange(() =>
+      backend.updateRide(createCompletedRide({ version: 11 }))
+    );
+    expect(screen.getByText('€3.50 paid')).toBeOnTheScreen();
+  });
+});
+
+describe('ended early', () => {
+  test.each([
+    [
+      'We had to cancel',
+      'No charge',
+      createCancelledRide({ cancelReason: 'operator' }),
+    ],
+    ['We missed you', '€3.50 paid', createNoShowRide()],
+    [
+      'Ride cancelled',
+      '€3.50 refunded',
+      createCancelledRide({ payment: createPayment({ status: 'refunded' }) }),
+    ],
+  ])('"%s" says "%s"', async (heading, charge, ride) => {
+    await renderRideScreen(ride);
+    expect(queryHeading(heading)).toBeOnTheScreen();
+    expect(screen.getByText(charge)).toBeOnTheScreen();
+  });
+
+  test('"Book again" plans the same trip', async () => {
+    const { user, context } = await renderRideScreen(createNoShowRide());
+    await user.press(screen.getByRole('button', { name: 'Book again' }));
+    expect(context.stores.tripDraft.getState().destination.name).toBe(
+      DESTINATION.name
+    );
+  });
+});
