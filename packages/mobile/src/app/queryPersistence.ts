@@ -63,16 +63,28 @@ function dehydrateRoot(
     .getQueryCache()
     .findAll({
       queryKey: [root],
-      predicate: query => query.state.status === 'success',
+      predicate: query => query.state.data !== undefined,
     })
     .sort(
       (first, second) => second.state.dataUpdatedAt - first.state.dataUpdatedAt
     )
     .slice(0, MAX_QUERY_COUNT_PER_ROOT);
-  return dehydrate(queryClient, {
+  const { queries } = dehydrate(queryClient, {
     shouldDehydrateQuery: query => newestQueries.includes(query),
-    shouldDehydrateMutation: () => false,
   });
+  // The data outlives a failed refresh, but the failure must not.
+  return {
+    mutations: [],
+    queries: queries.map(query => ({
+      ...query,
+      state: {
+        ...query.state,
+        status: 'success',
+        error: null,
+        fetchFailureReason: null,
+      },
+    })),
+  };
 }
 
 function getStorageKey(root: string): string {

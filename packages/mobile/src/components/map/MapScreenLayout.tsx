@@ -26,6 +26,8 @@ import { MapSheet, SHEET_HANDLE_HEIGHT } from './MapSheet';
 
 /** Room around the focus for markers and their labels. */
 const FOCUS_MARGIN = { top: 44, side: 48, bottom: 36 };
+/** On small screens the focus keeps this height by reaching under the header. */
+const MIN_FOCUS_HEIGHT = 90;
 /** The share of the screen that stays map, however long the sheet's content. */
 const MIN_MAP_SHARE = 0.34;
 const CONTROLS_HEIGHT = 60;
@@ -82,11 +84,15 @@ export function MapScreenLayout({
     size.height - minMapHeight
   );
 
+  const bottomPadding = sheetHeight + FOCUS_MARGIN.bottom;
   const { camera, isFollowing, stopFollowing, resumeFollowing } =
     useFollowingCamera(focus, size, {
-      top: headerBottom + FOCUS_MARGIN.top,
+      top: Math.min(
+        headerBottom + FOCUS_MARGIN.top,
+        size.height - bottomPadding - MIN_FOCUS_HEIGHT
+      ),
       right: FOCUS_MARGIN.side,
-      bottom: sheetHeight + FOCUS_MARGIN.bottom,
+      bottom: bottomPadding,
       left: FOCUS_MARGIN.side,
     });
 
