@@ -4,11 +4,9 @@ import { booleanPointInPolygon } from '@turf/boolean-point-in-polygon';
 import { distance } from '@turf/distance';
 import { earthRadius } from '@turf/helpers';
 import type { MultiPolygon, Polygon } from 'geojson';
+import type { Coordinate } from '../common/coordinate.js';
 
-export interface Coordinate {
-  lat: number;
-  lng: number;
-}
+export type { Coordinate };
 
 /** A position on a local plane, in metres east (x) and north (y). */
 export interface PlanarPoint {

@@ -1,7 +1,7 @@
 // Finds the map elements that describe the same place: equal key, short distance.
 import { measureDistanceM, type Coordinate } from '../../area/geometry.js';
 import { findCentroid } from '../../places/find-centroid.js';
-import { groupBy, type NonEmptyArray } from '../../places/group-by.js';
+import { groupBy, type NonEmptyArray } from '../../common/group-by.js';
 
 function splitByDistance<Item extends Coordinate>(
   items: Item[],

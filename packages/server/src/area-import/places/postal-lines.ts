@@ -1,6 +1,6 @@
 // Finds the postcode and town of a coordinate, which many addresses are not tagged with.
 import type { Coordinate } from '../../area/geometry.js';
-import { groupBy } from '../../places/group-by.js';
+import { groupBy } from '../../common/group-by.js';
 import { NearestIndex } from '../../places/nearest-index.js';
 import { readTag, type Feature } from './features.js';
 

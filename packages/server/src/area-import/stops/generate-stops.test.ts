@@ -73,9 +73,8 @@ describe('placement', () => {
 
   test('a corner stop keeps clear of the junction', async () => {
     const town = createMainStreetTown().addStreet('Ahornweg', '500,0 500,100');
-    const stop = (await generateStops(town)).find(({ name }) =>
-      name.includes(' / ')
-    );
+    const stops = await generateStops(town);
+    const stop = stops.find(({ name }) => name.includes(' / '));
     expect(Math.hypot(stop.x - 500, stop.y)).toBeGreaterThan(10);
   });
 });

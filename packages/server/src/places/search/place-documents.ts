@@ -1,5 +1,5 @@
 // Turns places into search documents, and a matched document back into places.
-import { groupBy } from '../group-by.js';
+import { groupBy } from '../../common/group-by.js';
 import { NearestIndex } from '../nearest-index.js';
 import type { AddressRecord, NamedPlaceRecord, PlaceRecord } from '../place.js';
 import { COSTS, KIND_COSTS } from './costs.js';

@@ -2,6 +2,7 @@
 // targets, which becomes A* for a single target.
 import FlatQueue from 'flatqueue';
 import { getElement } from '../../common/get-element.js';
+import { groupBy } from '../../common/group-by.js';
 import type { Path, PathLeg } from './path.js';
 import type { Label, SearchLabels } from './search-labels.js';
 import { measurePlanarDistance } from './shape.js';
@@ -20,14 +21,11 @@ export type PathTo<Target extends Snap> = Path & { target: Target };
 export class TargetSet<Target extends Snap> {
   /** The target, if there is just one. */
   readonly goal: Target | undefined;
-  readonly targetsByEdgeId = new Map<number, Target[]>();
+  readonly targetsByEdgeId: Map<number, Target[]>;
 
   constructor(targets: Target[]) {
     this.goal = targets.length === 1 ? targets[0] : undefined;
-    for (const target of targets) {
-      const edgeTargets = this.targetsByEdgeId.get(target.edge.id) ?? [];
-      this.targetsByEdgeId.set(target.edge.id, [...edgeTargets, target]);
-    }
+    this.targetsByEdgeId = groupBy(targets, target => target.edge.id);
   }
 }
 
