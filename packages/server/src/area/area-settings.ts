@@ -8,7 +8,7 @@ const localTimeSchema = z
   .string()
   .regex(/^([01]\d|2[0-3]):[0-5]\d$/, 'must be HH:mm, from 00:00 to 23:59');
 
-export const servicePeriodSchema = z
+const servicePeriodSchema = z
   .strictObject({
     weekdays: z.array(z.int().min(1).max(7)).min(1),
     startTime: localTimeSchema,

@@ -24,7 +24,7 @@ export const walkQuerySchema = z.object({
 
 export type WalkQuery = z.infer<typeof walkQuerySchema>;
 
-export const walkingStepSchema = z
+const walkingStepSchema = z
   .object({
     maneuver: z.enum([
       'depart',
