@@ -1,7 +1,7 @@
 // Lines the streets with buildings in the style of their district.
 import type { OsmTags } from '../../src/area-import/osm/elements.js';
 import { findDistrict, type DistrictStyle } from './layout/districts.js';
-import { MARKET_SQUARE, STATION } from './layout/terrain.js';
+import { BOUNDARY, MARKET_SQUARE, STATION } from './layout/terrain.js';
 import { BUILT, OCCUPIED, PAVED, RESERVED } from './occupancy-grid.js';
 import {
   closeRing,
@@ -58,6 +58,9 @@ const TYPES_BY_STYLE: Record<DistrictStyle, (keyof typeof BUILDING_TYPES)[]> = {
 };
 
 const RETRY_DISTANCE_M = 3;
+
+/** The share of plots that are built on outside the town. */
+const VILLAGE_DENSITY = 0.25;
 
 export function createBuilding(
   town: Town,
@@ -201,7 +204,12 @@ export function placeBuildings(town: Town): Building[] {
     placeOutbuilding(town, building, random)
   );
   const forecourt = parsePoints(STATION.forecourt);
-  return [...buildings, ...outbuildings].filter(
-    ({ outline }) => !outline.some(corner => isInsideRing(corner, forecourt))
-  );
+  return [...buildings, ...outbuildings]
+    .filter(
+      ({ outline }) => !outline.some(corner => isInsideRing(corner, forecourt))
+    )
+    .filter(
+      ({ point }) =>
+        isInsideRing(point, BOUNDARY) || random.drawBoolean(VILLAGE_DENSITY)
+    );
 }

@@ -65,10 +65,12 @@ export function placeLandmarks(town: Town): Building[] {
       )
     );
     const center = movePoint(vertex, 0, side * (setback + depth / 2));
-    town.grid.markRing(
-      createRectangle({ point: center, heading }, width * 1.2, depth * 1.3),
-      BUILT
-    );
+    const plot = { point: center, heading };
+    town.grid.markRing(createRectangle(plot, width * 1.2, depth * 1.3), BUILT);
+    if (footprint === 'wings') {
+      const lawn = createRectangle(plot, width * 1.15, depth * 1.2);
+      town.collector.addArea(lawn, { landuse: 'grass' });
+    }
     const distance = measureLength(street.points.slice(0, vertex.index + 1));
     return createBuilding(town, outline, {
       tags: { building: 'yes', name, ...parseTag(tag) },
