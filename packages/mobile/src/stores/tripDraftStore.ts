@@ -11,30 +11,57 @@ export interface TripEnd extends Coordinate {
   detail: string | null;
 }
 
-export interface TripDraftState {
-  /** Null stands for the current location. */
-  origin: TripEnd | null;
-  destination: TripEnd | null;
+export type TripEndRole = 'origin' | 'destination';
+
+/** Null until the rider has chosen. */
+export type DraftEnd = TripEnd | 'currentLocation' | null;
+
+export interface TripDraft {
+  origin: DraftEnd;
+  destination: DraftEnd;
   passengers: number;
   /** Needs for this trip only; null uses those in the rider's profile. */
   mobilityNeeds: MobilityNeeds | null;
-  updateDraft(changes: Partial<TripDraft>): void;
-  resetDraft(): void;
+  /** The card for this trip only; null uses the default card. */
+  paymentMethodId: string | null;
 }
 
-type TripDraft = Omit<TripDraftState, 'updateDraft' | 'resetDraft'>;
+export interface TripDraftState extends TripDraft {
+  /** Increases whenever the offers on hand can no longer be booked. */
+  offerRevision: number;
+  /** Whether the rider is to be told that expired offers were replaced. */
+  haveOffersExpired: boolean;
+  updateDraft(changes: Partial<TripDraft>): void;
+  swapEnds(): void;
+  resetDraft(): void;
+  discardOffers(cause: 'expired' | 'refused'): void;
+  acknowledgeExpiry(): void;
+}
 
 const EMPTY_DRAFT: TripDraft = {
-  origin: null,
+  origin: 'currentLocation',
   destination: null,
   passengers: 1,
   mobilityNeeds: null,
+  paymentMethodId: null,
 };
 
 export function createTripDraftStore() {
-  return createStore<TripDraftState>()(set => ({
+  return createStore<TripDraftState>()((set, get) => ({
     ...EMPTY_DRAFT,
-    updateDraft: changes => set(changes),
-    resetDraft: () => set(EMPTY_DRAFT),
+    offerRevision: 0,
+    haveOffersExpired: false,
+    updateDraft: changes => set({ ...changes, haveOffersExpired: false }),
+    swapEnds() {
+      const { origin, destination, updateDraft } = get();
+      updateDraft({ origin: destination, destination: origin });
+    },
+    resetDraft: () => get().updateDraft(EMPTY_DRAFT),
+    discardOffers: cause =>
+      set({
+        offerRevision: get().offerRevision + 1,
+        haveOffersExpired: cause === 'expired',
+      }),
+    acknowledgeExpiry: () => set({ haveOffersExpired: false }),
   }));
 }

@@ -1,1 +1,152 @@
-export const booking = {};
+// English texts of Home, address search, offers and mobility needs.
+
+export const booking = {
+  currentLocation: 'Current location',
+  nearPlace: 'Near {{name}}',
+  swap: 'Swap start and destination',
+  placeholder: {
+    origin: 'Enter a start address',
+    destination: 'Enter a destination',
+  },
+  home: {
+    title: 'Where to?',
+    clear: 'Clear',
+    clearTrip: 'Clear start and destination',
+    showOffers: 'Show offers',
+    locate: 'Show my location',
+    guestTitle: 'Sign in to book',
+    guestMessage: 'You can check fares without an account.',
+  },
+  shortcuts: {
+    label: { home: 'Home', work: 'Work' },
+    addAddress: 'Add address',
+    add: { home: 'Add home', work: 'Add work', both: 'Add home or work' },
+    addHint: 'Then it’s one tap away.',
+  },
+  service: {
+    openUntil: 'Running until {{time}}',
+    alwaysOpen: 'Running around the clock',
+    closed: 'Not running now',
+    closedTitle: 'Outside service hours',
+    nextService: 'Service starts again: {{time}}',
+    noNextService: 'No shuttles are running at the moment.',
+  },
+  location: {
+    undetermined: {
+      title: 'Use my location',
+      message: 'So we can find the stop nearest to you.',
+    },
+    denied: {
+      title: 'Location is off',
+      message: 'Enter your start, or allow it in Settings.',
+    },
+    unavailable: {
+      title: 'We can’t find your location',
+      message: 'Please enter your start address.',
+    },
+    outside: {
+      title: 'You’re outside the service area',
+      message: 'Choose a start in {{area}}.',
+    },
+  },
+  problem: {
+    outsideTitle: 'Outside the service area',
+    outside: {
+      origin: 'Your start is outside the area we serve in {{area}}.',
+      destination: 'Your destination is outside the area we serve in {{area}}.',
+    },
+    tooShortTitle: 'That’s only a short walk',
+    tooShort: 'Start and destination must be at least {{distance}} apart.',
+    noStopTitle: 'No stop nearby',
+    noStop: {
+      origin: 'There’s no stop within walking distance of your start.',
+      destination:
+        'There’s no stop within walking distance of your destination.',
+    },
+    stepFreeOnly: 'We only looked at step-free routes.',
+    change: { origin: 'Change start', destination: 'Change destination' },
+  },
+  search: {
+    title: {
+      origin: 'Start',
+      destination: 'Destination',
+      savedPlace: 'Save a place',
+    },
+    label: 'Address, place or stop',
+    clear: 'Clear search',
+    chooseOnMap: 'Choose on the map',
+    saved: 'Saved places',
+    recent: 'Recent',
+    results: 'Results',
+    resultCount_one: '{{count}} result',
+    resultCount_other: '{{count}} results',
+    kind: { street: 'Street', stop: 'Bus stop', station: 'Station' },
+    noResultsTitle: 'Nothing found',
+    noResults:
+      'We can’t find “{{text}}” in {{area}}. Check the spelling, or choose the place on the map.',
+    introTitle: 'Search {{area}}',
+    intro: 'Type a street and house number, a stop, or the name of a place.',
+  },
+  pin: {
+    hint: 'Move the map to place the pin',
+    resolving: 'Finding the address…',
+    unknownAddress: 'We couldn’t look up the address.',
+    outside: 'Move the pin inside the blue outline.',
+    confirm: {
+      origin: 'Confirm start',
+      destination: 'Confirm destination',
+      savedPlace: 'Confirm place',
+    },
+  },
+  offers: {
+    title: 'Choose a ride',
+    validFor: 'Valid for {{countdown}}',
+    searching: 'Looking for shuttles…',
+    locating: 'Finding your location…',
+    passengers: 'Passengers',
+    book: 'Book',
+    pickupIn: 'Pickup in {{duration}}',
+    pickupNow: 'Pickup now',
+    summary: 'Arrive {{time}} · walk {{duration}}',
+    count_one: '{{count}} offer found',
+    count_other: '{{count}} offers found',
+    expiredTitle: 'Your offer expired',
+    expired: 'These are new. Please check time and fare.',
+    noVehicleTitle: 'No vehicle available now',
+    noVehicle: 'All shuttles are busy. Please try again in a few minutes.',
+    noSuitableVehicle:
+      'No shuttle that’s free right now has what you need: {{needs}}. Please try again in a few minutes.',
+    unavailableTitle: 'No offers right now',
+    noLocationTitle: 'We can’t find your location',
+    noLocation: 'Enter an address instead to see offers.',
+  },
+  itinerary: {
+    walk: 'Walk {{duration}} · {{distance}}',
+    ride: 'Shared ride · about {{duration}}',
+    finalWalk: 'Then walk {{duration}} · {{distance}}',
+  },
+  offline: {
+    title: 'Booking needs a connection',
+    message: 'You’re offline. For help, call {{phone}}.',
+  },
+  needs: {
+    title: 'Mobility needs',
+    profileIntro:
+      'We choose stops, walking routes and shuttles to suit you. You can change this for a single trip when you book.',
+    tripIntro: 'For this trip only.',
+    apply: 'Apply',
+    vehicleSection: 'In the shuttle',
+    walkSection: 'To and from the stop',
+    wheelchair: 'Wheelchair access',
+    wheelchairHint: 'A shuttle with a ramp and space',
+    childSeats: 'Child seats',
+    childSeatsHint: 'Each child is a passenger',
+    childSeatCount_one: '{{count}} child seat',
+    childSeatCount_other: '{{count}} child seats',
+    stepFree: 'Step-free routes',
+    stepFreeHint: 'No stairs on the way',
+    stepFreeImplied: 'Included with wheelchair access',
+    slowWalking: 'More time to walk',
+    slowWalkingHint: 'We plan for a slower pace',
+  },
+};

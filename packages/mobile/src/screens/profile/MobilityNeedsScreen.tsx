@@ -1,5 +1,60 @@
-import { Screen } from '../../components/Screen';
+// The mobility needs in the rider's profile, which every trip starts with.
 
-export function MobilityNeedsScreen() {
-  return <Screen title="MobilityNeeds">{null}</Screen>;
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { AppText } from '../../components/AppText';
+import { MobilityNeedsFields } from '../../components/booking/MobilityNeedsFields';
+import { Button } from '../../components/Button';
+import { DiscardGuard } from '../../components/DiscardGuard';
+import { ErrorNotice } from '../../components/ErrorNotice';
+import { QueryContent } from '../../components/QueryContent';
+import { Screen } from '../../components/Screen';
+import { useUpdateUser, useUser } from '../../hooks/useUser';
+import type { ScreenProps } from '../../navigation/types';
+import type { MobilityNeeds } from '../../services/types';
+
+export function MobilityNeedsScreen({
+  navigation,
+}: ScreenProps<'MobilityNeeds'>) {
+  const { t } = useTranslation();
+  const userQuery = useUser();
+  const { mutate: updateUser, isPending, isSuccess, error } = useUpdateUser();
+  const [editedNeeds, setEditedNeeds] = useState<MobilityNeeds | null>(null);
+
+  useEffect(() => {
+    if (isSuccess) {
+      navigation.goBack();
+    }
+  }, [navigation, isSuccess]);
+
+  return (
+    <Screen
+      title={t('booking.needs.title')}
+      footer={
+        <>
+          <ErrorNotice error={error} />
+          <Button
+            label={t('common.save')}
+            isDisabled={!editedNeeds}
+            isLoading={isPending}
+            onPress={() =>
+              editedNeeds && updateUser({ mobilityNeeds: editedNeeds })
+            }
+          />
+        </>
+      }
+    >
+      <AppText color="secondaryText">{t('booking.needs.profileIntro')}</AppText>
+      <QueryContent query={userQuery} skeletonShape="cards">
+        {user => (
+          <MobilityNeedsFields
+            needs={editedNeeds ?? user.mobilityNeeds}
+            onChange={setEditedNeeds}
+          />
+        )}
+      </QueryContent>
+      <DiscardGuard hasUnsavedChanges={editedNeeds !== null && !isSuccess} />
+    </Screen>
+  );
 }

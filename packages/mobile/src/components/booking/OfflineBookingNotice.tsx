@@ -1,0 +1,27 @@
+// Says why booking is disabled while offline, and whom to call.
+
+import Phone from 'lucide-react-native/icons/phone';
+import { useTranslation } from 'react-i18next';
+
+import { useArea } from '../../hooks/useArea';
+import { useCallSupport } from '../../hooks/useCallSupport';
+import { ListGroup } from '../ListGroup';
+import { ListRow } from '../ListRow';
+
+export function OfflineBookingNotice() {
+  const { t } = useTranslation();
+  const { phone } = useArea().operator;
+  const callSupport = useCallSupport();
+  return (
+    <ListGroup>
+      <ListRow
+        icon={Phone}
+        iconTone="warning"
+        title={t('booking.offline.title')}
+        subtitle={t('booking.offline.message', { phone })}
+        hasChevron
+        onPress={callSupport}
+      />
+    </ListGroup>
+  );
+}

@@ -1,0 +1,90 @@
+// A number with minus and plus, which a screen reader adjusts as one control.
+
+import type { LucideIcon } from 'lucide-react-native';
+import Minus from 'lucide-react-native/icons/minus';
+import Plus from 'lucide-react-native/icons/plus';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { createStylesHook, radius, useTheme } from '../../theme';
+import { AppText } from '../AppText';
+import { IconButton } from '../IconButton';
+
+type StepperProps = {
+  label: string;
+  value: number;
+  /** What a screen reader says for `value`, such as "2 passengers". */
+  valueText: string;
+  min: number;
+  max: number;
+  icon?: LucideIcon;
+  onChange: (value: number) => void;
+};
+
+export function Stepper({
+  label,
+  value,
+  valueText,
+  min,
+  max,
+  icon: Icon,
+  onChange,
+}: StepperProps) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const styles = useStyles();
+
+  function changeValue(step: number) {
+    const nextValue = value + step;
+    if (nextValue >= min && nextValue <= max) {
+      onChange(nextValue);
+    }
+  }
+
+  return (
+    <View
+      accessible
+      // iOS derives the adjustable trait from this, but not from `role`.
+      accessibilityRole="adjustable"
+      aria-label={label}
+      aria-valuemin={min}
+      aria-valuemax={max}
+      aria-valuenow={value}
+      aria-valuetext={valueText}
+      accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
+      onAccessibilityAction={({ nativeEvent }) =>
+        changeValue(nativeEvent.actionName === 'increment' ? 1 : -1)
+      }
+      style={styles.stepper}
+    >
+      <IconButton
+        icon={Minus}
+        iconSize={18}
+        label={t('common.decrease', { label })}
+        isDisabled={value <= min}
+        onPress={() => changeValue(-1)}
+      />
+      {Icon && <Icon size={16} color={colors.text} />}
+      <AppText variant="label" align="center" style={styles.value}>
+        {value}
+      </AppText>
+      <IconButton
+        icon={Plus}
+        iconSize={18}
+        label={t('common.increase', { label })}
+        isDisabled={value >= max}
+        onPress={() => changeValue(1)}
+      />
+    </View>
+  );
+}
+
+const useStyles = createStylesHook(({ colors }) => ({
+  stepper: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderRadius: radius.round,
+    backgroundColor: colors.secondaryBackground,
+  },
+  value: { minWidth: 15, fontVariant: ['tabular-nums'] },
+}));

@@ -1,0 +1,57 @@
+// The rider's position as the start of a trip, and asking for access to it.
+
+import { useState } from 'react';
+import { Linking } from 'react-native';
+
+import { getDistanceM } from '../../helpers/geometry';
+import type { Coordinate } from '../../platform/map';
+import type { LocationState } from '../../stores/locationStore';
+import { useAppContext, useAppStore } from '../useAppContext';
+
+/** Smaller moves are GPS noise, and must not request offers again. */
+const MIN_MOVE_M = 50;
+
+type LocationStatus =
+  'undetermined' | 'denied' | 'locating' | 'unavailable' | 'known';
+
+export function getLocationStatus(location: LocationState): LocationStatus {
+  if (location.permission !== 'granted') {
+    return location.permission;
+  }
+  if (location.coordinate) {
+    return 'known';
+  }
+  return location.isUnavailable ? 'unavailable' : 'locating';
+}
+
+export function isLocationRuledOut(status: LocationStatus): boolean {
+  return status === 'denied' || status === 'unavailable';
+}
+
+export function useRiderLocation() {
+  const status = useAppStore('location', getLocationStatus);
+  const latest = useAppStore('location', state => state.coordinate);
+  const [position, setPosition] = useState(latest);
+  if (hasMoved(position, latest)) {
+    setPosition(latest);
+  }
+  return { status, position };
+}
+
+function hasMoved(from: Coordinate | null, to: Coordinate | null): boolean {
+  return from && to ? getDistanceM(from, to) > MIN_MOVE_M : from !== to;
+}
+
+/** Returns a function that prompts, or opens Settings after an earlier refusal. */
+export function useRequestLocation(): () => Promise<void> {
+  const { location } = useAppContext().stores;
+  return async () => {
+    const { permission, requestPermission } = location.getState();
+    if (permission === 'granted') {
+      return;
+    }
+    if ((await requestPermission()) === 'denied' && permission === 'denied') {
+      await Linking.openSettings();
+    }
+  };
+}
