@@ -5,7 +5,7 @@ import Star from 'lucide-react-native/icons/star';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { useAppStore } from '../../hooks/useAppContext';
+import { useRatingStatus } from '../../hooks/ride/useRatingStatus';
 import type { Ride } from '../../services/types';
 import { spacing } from '../../theme';
 import { AppText } from '../AppText';
@@ -21,24 +21,22 @@ type TripRatingProps = {
 export function TripRating({ ride }: TripRatingProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const queuedRating = useAppStore(
-    'ratingQueue',
-    state => state.ratings.find(queued => queued.rideId === ride.id)?.rating
-  );
-  const rating = ride.rating ?? queuedRating;
+  const status = useRatingStatus(ride);
 
-  if (!rating) {
+  if (status.kind === 'closed') {
+    return null;
+  }
+  if (status.kind === 'open') {
     return (
-      ride.canRate && (
-        <Button
-          icon={Star}
-          label={t('trips.rating.rate')}
-          onPress={() => navigation.navigate('Rating', { rideId: ride.id })}
-        />
-      )
+      <Button
+        icon={Star}
+        label={t('trips.rating.rate')}
+        onPress={() => navigation.navigate('Rating', { rideId: ride.id })}
+      />
     );
   }
 
+  const { rating } = status;
   return (
     <View style={styles.rating}>
       <View
@@ -52,7 +50,7 @@ export function TripRating({ ride }: TripRatingProps) {
       {rating.comment ? (
         <AppText color="secondaryText">{rating.comment}</AppText>
       ) : null}
-      {!ride.rating && (
+      {status.kind === 'queued' && (
         <Notice tone="neutral" message={t('trips.rating.queued')} />
       )}
     </View>
