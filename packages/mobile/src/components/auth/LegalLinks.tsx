@@ -32,6 +32,6 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'center',
-    columnGap: spacing.xl,
+    columnGap: spacing.l,
   },
 });

@@ -110,9 +110,9 @@ export function TownScene() {
       </G>
       {isNight && (
         <Path
-          d="M248 249l66 12v29l-66-36z"
+          d="M248 249l128 41H284l-36-36z"
           fill={vehicleColors.headlight}
-          opacity={0.16}
+          opacity={0.14}
         />
       )}
       <G transform="translate(88 207) scale(1.1)">

@@ -5,7 +5,7 @@ import { useFormik } from 'formik';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { hasFieldError } from '../../helpers/profile/fieldErrors';
+import { hasFieldError } from '../../helpers/profile/requestErrors';
 import { createEmailSchema } from '../../helpers/profile/formSchemas';
 import { createValidator } from '../../helpers/validation';
 import { hasErrorCode } from '../../services/errors';

@@ -4,7 +4,7 @@ import { useFormik } from 'formik';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { hasFieldError } from '../../helpers/profile/fieldErrors';
+import { hasFieldError } from '../../helpers/profile/requestErrors';
 import { createFirstProfileSchema } from '../../helpers/profile/formSchemas';
 import { createValidator } from '../../helpers/validation';
 import type { User } from '../../services/types';

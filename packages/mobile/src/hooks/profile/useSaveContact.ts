@@ -3,7 +3,7 @@
 import type { FormikHelpers } from 'formik';
 import { useTranslation } from 'react-i18next';
 
-import { hasFieldError } from '../../helpers/profile/fieldErrors';
+import { hasFieldError } from '../../helpers/profile/requestErrors';
 import type { ContactValues } from '../../helpers/profile/formSchemas';
 import type { UserChanges } from '../../services/types';
 import { useUpdateUser } from '../useUser';

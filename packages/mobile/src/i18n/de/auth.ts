@@ -4,12 +4,11 @@ import type { auth as english } from '../en/auth';
 
 export const auth: typeof english = {
   welcome: {
-    title: 'Durch die Stadt, wann Sie wollen',
-    message:
-      'Buchen Sie Ihr Shuttle in {{area}} und steigen Sie gleich um die Ecke ein.',
+    title: 'Durch die Stadt,\nwann Sie wollen',
+    message: 'Ihr Shuttle in {{area}} holt Sie gleich um die Ecke ab.',
     checkFare: 'Erst den Fahrpreis ansehen',
     expiredTitle: 'Ihre Sitzung ist abgelaufen',
-    expiredMessage: 'Melden Sie sich erneut an, um Fahrten zu buchen.',
+    expiredMessage: 'Bitte melden Sie sich erneut an.',
   },
   signIn: {
     title: 'Anmelden oder registrieren',
@@ -31,15 +30,15 @@ export const auth: typeof english = {
     hint: 'Der Code gilt 10 Minuten. Nichts erhalten? Sehen Sie im Spam-Ordner nach.',
     checking: 'Code wird geprüft …',
     invalid:
-      'Der Code ist falsch oder abgelaufen. Prüfen Sie ihn oder fordern Sie einen neuen an.',
+      'Der Code ist falsch oder abgelaufen. Bitte versuchen Sie es erneut.',
     tooManyAttempts:
       'Zu viele Versuche. Bitte fordern Sie einen neuen Code an.',
     resend: 'Neuen Code senden',
-    resendIn: 'Neuer Code in {{countdown}}',
+    resendIn: 'Neuer Code möglich in {{countdown}}',
     resent: 'Wir haben Ihnen einen neuen Code gesendet.',
   },
   firstProfile: {
-    title: 'Schön, dass Sie da sind',
+    title: 'Willkommen!',
     message: 'Mit Name und Nummer finden wir Sie am Haltepunkt.',
     submit: 'Weiter',
   },
@@ -47,11 +46,15 @@ export const auth: typeof english = {
     label:
       'Ich akzeptiere die Nutzungs\u00adbedingungen und habe die Datenschutz\u00adhinweise gelesen.',
     required: 'Bitte stimmen Sie zu, um fortzufahren.',
-    changedTitle: 'Wir haben neue Bedingungen',
+    changedTitle: 'Neue Bedingungen',
     changedMessage:
-      'Bitte lesen Sie die neue Fassung und stimmen Sie zu, um weiter Fahrten zu buchen.',
+      'Bitte stimmen Sie der neuen Fassung zu, um weiter Fahrten zu buchen.',
     outdated:
       'Unsere Bedingungen haben sich soeben geändert. Bitte stimmen Sie erneut zu.',
   },
-  legalLinks: { terms: 'AGB', privacy: 'Datenschutz', imprint: 'Impressum' },
+  legalLinks: {
+    terms: 'Bedingungen',
+    privacy: 'Datenschutz',
+    imprint: 'Impressum',
+  },
 };

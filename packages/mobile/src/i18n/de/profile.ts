@@ -34,7 +34,6 @@ export const profile: typeof english = {
     label: 'Name des Ortes',
     labelPlaceholder: 'Zum Beispiel Sport',
     labelRequired: 'Bitte geben Sie dem Ort einen Namen.',
-    useLabel: 'Als {{label}} benennen',
     limitReached:
       'Ihre Liste ist voll. Löschen Sie einen gespeicherten Ort, um Platz zu schaffen.',
     renameTitle: 'Ort umbenennen',
@@ -119,12 +118,13 @@ export const profile: typeof english = {
     title: 'Daten und Konto',
     crashReports: 'Fehler\u00adberichte senden',
     crashReportsDescription:
-      'Hilft uns, Fehler zu beheben. Berichte enthalten nie Adressen, Standorte oder Kartendaten.',
+      'Hilft uns, Fehler zu beheben. Berichte enthalten nie Adressen, Standorte oder Zahlungsdaten.',
     export: 'Daten exportieren',
-    exportDescription: 'Profil, Orte, Fahrten und Belege in einer Datei',
+    exportDescription:
+      'Der Export enthält Profil, Orte, Fahrten und Belege in einer Datei.',
     exporting: 'Datei wird erstellt …',
     delete: 'Konto löschen',
-    deleteDescription: 'Löscht Ihre persönlichen Daten endgültig',
+    deleteDescription: 'Löscht Ihre persönlichen Daten endgültig.',
     deleteTitle: 'Konto löschen?',
     deleteMessage:
       'Wir löschen Ihr Profil, Ihre Orte und Karten sowie die Adressen Ihrer Fahrten. Belege bewahren wir wie gesetzlich verlangt auf, ohne Ihren Namen. Das lässt sich nicht rückgängig machen.',

@@ -7,7 +7,7 @@ export const auth = {
       'Book a shared shuttle in {{area}} and get picked up around the corner.',
     checkFare: 'Check a fare first',
     expiredTitle: 'Your session has expired',
-    expiredMessage: 'Sign in again to see your rides and to book.',
+    expiredMessage: 'Please sign in again.',
   },
   signIn: {
     title: 'Sign in or sign up',
@@ -28,9 +28,9 @@ export const auth = {
     hint: 'The code is valid for 10 minutes. Nothing there? Look in your spam folder.',
     checking: 'Checking your code…',
     invalid: 'That code is wrong or has expired. Check it, or get a new one.',
-    tooManyAttempts: 'Too many wrong codes. Please get a new one.',
+    tooManyAttempts: 'Too many attempts. Please get a new code and try again.',
     resend: 'Send a new code',
-    resendIn: 'New code in {{countdown}}',
+    resendIn: 'You can get a new code in {{countdown}}',
     resent: 'We’ve sent you a new code.',
   },
   firstProfile: {

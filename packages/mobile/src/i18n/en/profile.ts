@@ -29,7 +29,6 @@ export const profile = {
     label: 'Name of the place',
     labelPlaceholder: 'For example, Gym',
     labelRequired: 'Give this place a name.',
-    useLabel: 'Name it {{label}}',
     limitReached:
       'Your list of saved places is full. Delete one to make room for this place.',
     renameTitle: 'Rename place',
@@ -115,10 +114,11 @@ export const profile = {
     crashReportsDescription:
       'Helps us fix errors. Reports never contain addresses, locations or card data.',
     export: 'Export your data',
-    exportDescription: 'Your profile, places, rides and receipts as one file',
+    exportDescription:
+      'The export is one file with your profile, places, rides and receipts.',
     exporting: 'Preparing your file…',
     delete: 'Delete account',
-    deleteDescription: 'Erases your personal data for good',
+    deleteDescription: 'Erases your personal data for good.',
     deleteTitle: 'Delete your account?',
     deleteMessage:
       'We erase your profile, saved places, cards and the addresses of your rides. Receipts are kept without your name, as the law requires. This can’t be undone.',

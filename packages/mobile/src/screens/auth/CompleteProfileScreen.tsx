@@ -4,6 +4,7 @@ import { usePreventRemove } from '@react-navigation/native';
 import { FormikProvider } from 'formik';
 import FileText from 'lucide-react-native/icons/file-text';
 import { useTranslation } from 'react-i18next';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { StepHeading } from '../../components/auth/StepHeading';
 import { TermsField } from '../../components/auth/TermsField';
@@ -27,6 +28,12 @@ function FirstProfileForm({ user }: FirstProfileFormProps) {
   const { form, hasOutdatedTerms, error } = useFirstProfileForm(user);
   const hasContact = Boolean(user.name && user.phone);
 
+  function handleSubmit() {
+    // The keyboard would cover the checkbox and its error.
+    Keyboard.dismiss();
+    return form.submitForm();
+  }
+
   return (
     <FormikProvider value={form}>
       <Screen
@@ -40,7 +47,7 @@ function FirstProfileForm({ user }: FirstProfileFormProps) {
             <Button
               label={t('auth.firstProfile.submit')}
               isLoading={form.isSubmitting}
-              onPress={form.submitForm}
+              onPress={handleSubmit}
             />
           </>
         }
@@ -61,7 +68,9 @@ function FirstProfileForm({ user }: FirstProfileFormProps) {
           </>
         )}
         <TermsField />
-        <SignOutButton variant="plain" />
+        <View style={styles.signOut}>
+          <SignOutButton variant="plain" />
+        </View>
       </Screen>
     </FormikProvider>
   );
@@ -73,3 +82,7 @@ export function CompleteProfileScreen() {
   usePreventRemove(true, () => undefined);
   return user ? <FirstProfileForm user={user} /> : null;
 }
+
+const styles = StyleSheet.create({
+  signOut: { marginTop: 'auto' },
+});

@@ -26,7 +26,6 @@ export function SignInCodeScreen({ route }: ScreenProps<'SignInCode'>) {
   const { formatCountdown } = useFormatter();
   const entry = useCodeEntry(email);
   const resend = useResendCode(email, entry.clearCode);
-  const isWaiting = resend.remainingMs > 0;
   useAnnouncement(resend.isSent ? t('auth.code.resent') : null);
 
   function renderStatus() {
@@ -79,19 +78,20 @@ export function SignInCodeScreen({ route }: ScreenProps<'SignInCode'>) {
       />
       {renderStatus()}
       <CodeRequestError error={resend.error} />
-      <Button
-        variant="secondary"
-        label={
-          isWaiting
-            ? t('auth.code.resendIn', {
-                countdown: formatCountdown(resend.remainingMs),
-              })
-            : t('auth.code.resend')
-        }
-        isDisabled={isWaiting}
-        isLoading={resend.isSending}
-        onPress={resend.resendCode}
-      />
+      {resend.remainingMs > 0 ? (
+        <AppText color="secondaryText" align="center" style={styles.countdown}>
+          {t('auth.code.resendIn', {
+            countdown: formatCountdown(resend.remainingMs),
+          })}
+        </AppText>
+      ) : (
+        <Button
+          variant="secondary"
+          label={t('auth.code.resend')}
+          isLoading={resend.isSending}
+          onPress={resend.resendCode}
+        />
+      )}
     </Screen>
   );
 }
@@ -104,4 +104,5 @@ const styles = StyleSheet.create({
     gap: spacing.s,
   },
   progressText: { flex: 1 },
+  countdown: { paddingVertical: spacing.l, fontVariant: ['tabular-nums'] },
 });

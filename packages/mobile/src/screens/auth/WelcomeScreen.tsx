@@ -101,7 +101,7 @@ const useStyles = createStylesHook(({ colors, scenery }) => ({
   scene: { flexGrow: 8, minHeight: 104 },
   introduction: {
     flexGrow: 1,
-    gap: spacing.s,
+    gap: spacing.m,
     paddingHorizontal: spacing.xxl,
     paddingVertical: spacing.l,
   },

@@ -1,5 +1,68 @@
+// Chooses between the light theme, the dark theme and the phone's setting.
+
+import Circle from 'lucide-react-native/icons/circle';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { AppText } from '../../components/AppText';
+import { Card } from '../../components/Card';
+import { AppearancePreview } from '../../components/profile/AppearancePreview';
+import { Footnote } from '../../components/profile/Footnote';
 import { Screen } from '../../components/Screen';
+import { Touchable } from '../../components/Touchable';
+import { useAppStore } from '../../hooks/useAppContext';
+import type { Appearance } from '../../stores/settingsStore';
+import { spacing, useTheme } from '../../theme';
+
+const APPEARANCES: Appearance[] = ['system', 'light', 'dark'];
 
 export function AppearanceScreen() {
-  return <Screen title="Appearance">{null}</Screen>;
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const currentAppearance = useAppStore('settings', state => state.appearance);
+  const setAppearance = useAppStore('settings', state => state.setAppearance);
+
+  return (
+    <Screen title={t('profile.appearance.title')}>
+      <Card role="radiogroup" style={styles.choices}>
+        {APPEARANCES.map(appearance => (
+          <Touchable
+            key={appearance}
+            role="radio"
+            aria-checked={appearance === currentAppearance}
+            aria-label={t(`profile.appearance.${appearance}`)}
+            onPress={() => setAppearance(appearance)}
+            style={styles.choice}
+          >
+            <AppearancePreview appearance={appearance} />
+            <AppText variant="bodyStrong">
+              {t(`profile.appearance.${appearance}`)}
+            </AppText>
+            {appearance === currentAppearance ? (
+              <CircleCheck size={22} color={colors.accent} />
+            ) : (
+              <Circle size={22} color={colors.control} />
+            )}
+          </Touchable>
+        ))}
+      </Card>
+      <Footnote text={t('profile.appearance.note')} />
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({
+  choices: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: spacing.s,
+    paddingHorizontal: spacing.s,
+  },
+  choice: {
+    flexGrow: 1,
+    alignItems: 'center',
+    gap: spacing.s,
+    paddingVertical: spacing.s,
+  },
+});

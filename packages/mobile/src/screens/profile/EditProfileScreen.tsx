@@ -1,5 +1,62 @@
+// Changes the rider's name and phone number.
+
+import { FormikProvider, useFormik } from 'formik';
+import Mail from 'lucide-react-native/icons/mail';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '../../components/Button';
+import { DiscardGuard } from '../../components/DiscardGuard';
+import { ErrorNotice } from '../../components/ErrorNotice';
+import { Notice } from '../../components/Notice';
+import { ContactFields } from '../../components/profile/ContactFields';
 import { Screen } from '../../components/Screen';
+import { createContactSchema } from '../../helpers/profile/formSchemas';
+import { formatPhoneNumber } from '../../helpers/profile/phoneNumbers';
+import { createValidator } from '../../helpers/validation';
+import { useGoBackWhenSaved } from '../../hooks/profile/useGoBackWhenSaved';
+import { useSaveContact } from '../../hooks/profile/useSaveContact';
+import { useArea } from '../../hooks/useArea';
+import { useUser } from '../../hooks/useUser';
 
 export function EditProfileScreen() {
-  return <Screen title="EditProfile">{null}</Screen>;
+  const { t } = useTranslation();
+  const { data: user } = useUser();
+  const schema = createContactSchema(t, useArea().countryCode);
+  const { saveContact, isSaved, error } = useSaveContact();
+  const form = useFormik({
+    initialValues: {
+      name: user?.name ?? '',
+      phone: formatPhoneNumber(user?.phone ?? ''),
+    },
+    validate: createValidator(schema),
+    onSubmit: (values, helpers) => saveContact(schema.parse(values), helpers),
+  });
+  useGoBackWhenSaved(isSaved);
+
+  return (
+    <Screen
+      title={t('profile.contact.title')}
+      footer={
+        <>
+          <ErrorNotice error={error} />
+          <Button
+            label={t('common.save')}
+            isLoading={form.isSubmitting}
+            onPress={form.submitForm}
+          />
+        </>
+      }
+    >
+      <FormikProvider value={form}>
+        <ContactFields />
+      </FormikProvider>
+      <Notice
+        tone="neutral"
+        icon={Mail}
+        title={user?.email}
+        message={t('profile.contact.emailNote')}
+      />
+      <DiscardGuard hasUnsavedChanges={form.dirty && !isSaved} />
+    </Screen>
+  );
 }

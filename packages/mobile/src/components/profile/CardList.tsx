@@ -1,0 +1,73 @@
+// The rider's cards, of which the selected one is the default.
+
+import CreditCard from 'lucide-react-native/icons/credit-card';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { formatCardExpiry, formatCardName } from '../../helpers/cards';
+import { useSetDefaultCard } from '../../hooks/profile/usePaymentMethodChanges';
+import type { PaymentMethod } from '../../services/types';
+import { spacing } from '../../theme';
+import { Card } from '../Card';
+import { ErrorNotice } from '../ErrorNotice';
+import { RadioRow } from '../RadioRow';
+import { DeleteButton } from './DeleteButton';
+import { Footnote } from './Footnote';
+
+type CardListProps = {
+  cards: PaymentMethod[];
+  onRemove: (card: PaymentMethod) => void;
+};
+
+export function CardList({ cards, onRemove }: CardListProps) {
+  const { t } = useTranslation();
+  const setDefault = useSetDefaultCard();
+
+  function renderCard(card: PaymentMethod) {
+    const isDefault = setDefault.isPending
+      ? card.id === setDefault.variables
+      : card.isDefault;
+    const name = formatCardName(card.brand, card.last4);
+    const expiry = t('profile.paymentMethods.expires', {
+      expiry: formatCardExpiry(card.expiryMonth, card.expiryYear),
+    });
+
+    return (
+      <Card key={card.id} isSelected={isDefault} style={styles.card}>
+        <RadioRow
+          icon={CreditCard}
+          iconTone="accent"
+          title={name}
+          subtitle={
+            isDefault
+              ? `${t('profile.paymentMethods.default')} · ${expiry}`
+              : expiry
+          }
+          isSelected={isDefault}
+          onPress={() => setDefault.mutate(card.id)}
+          action={
+            <DeleteButton
+              label={t('profile.paymentMethods.removeCard', { card: name })}
+              onPress={() => onRemove(card)}
+            />
+          }
+        />
+      </Card>
+    );
+  }
+
+  return (
+    <>
+      <ErrorNotice error={setDefault.error} />
+      <View role="radiogroup" style={styles.cards}>
+        {cards.map(renderCard)}
+      </View>
+      <Footnote text={t('profile.paymentMethods.note')} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  cards: { gap: spacing.m },
+  card: { paddingVertical: spacing.xs },
+});

@@ -1,0 +1,57 @@
+// Renames a saved place.
+
+import { FormikProvider } from 'formik';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { usePlaceLabelForm } from '../../hooks/profile/usePlaceLabelForm';
+import { useRenameSavedPlace } from '../../hooks/profile/useSavedPlaceChanges';
+import type { SavedPlace } from '../../services/types';
+import { AppText } from '../AppText';
+import { Button } from '../Button';
+import { ConfirmSheet } from '../ConfirmSheet';
+import { DialogSheet } from '../DialogSheet';
+import { ErrorNotice } from '../ErrorNotice';
+import { PlaceLabelField } from './PlaceLabelField';
+
+type RenamePlaceSheetProps = {
+  place: SavedPlace;
+  onClose: () => void;
+};
+
+export function RenamePlaceSheet({ place, onClose }: RenamePlaceSheetProps) {
+  const { t } = useTranslation();
+  const rename = useRenameSavedPlace(place);
+  const form = usePlaceLabelForm(place.label, label =>
+    rename.mutateAsync(label).then(onClose)
+  );
+  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+
+  return (
+    <DialogSheet
+      isVisible
+      title={t('profile.savedPlaces.renameTitle')}
+      onClose={form.dirty ? () => setIsConfirmingDiscard(true) : onClose}
+    >
+      <AppText color="secondaryText">{place.address}</AppText>
+      <FormikProvider value={form}>
+        <PlaceLabelField autoFocus />
+      </FormikProvider>
+      <ErrorNotice error={rename.error} />
+      <Button
+        label={t('common.save')}
+        isLoading={form.isSubmitting}
+        onPress={form.submitForm}
+      />
+      {/* Nested, because iOS presents a modal only from the topmost one. */}
+      <ConfirmSheet
+        isVisible={isConfirmingDiscard}
+        title={t('common.discard.title')}
+        message={t('common.discard.message')}
+        confirmButton={{ label: t('common.discard.confirm'), onPress: onClose }}
+        cancelLabel={t('common.discard.keep')}
+        onCancel={() => setIsConfirmingDiscard(false)}
+      />
+    </DialogSheet>
+  );
+}

@@ -1,0 +1,86 @@
+// The saved places, and shortcuts to add Home and Work while they are missing.
+
+import Briefcase from 'lucide-react-native/icons/briefcase';
+import House from 'lucide-react-native/icons/house';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Plus from 'lucide-react-native/icons/plus';
+import { useTranslation } from 'react-i18next';
+
+import { useIsLargeText } from '../../hooks/useIsLargeText';
+import type { SavedPlace } from '../../services/types';
+import { useTheme } from '../../theme';
+import { ListGroup } from '../ListGroup';
+import { ListRow } from '../ListRow';
+import { DeleteButton } from './DeleteButton';
+
+export const SAVED_PLACE_ICONS = {
+  home: House,
+  work: Briefcase,
+  other: MapPin,
+};
+
+export function listMissingKinds(places: SavedPlace[]) {
+  return (['home', 'work'] as const).filter(
+    kind => !places.some(place => place.kind === kind)
+  );
+}
+
+type SavedPlaceListProps = {
+  places: SavedPlace[];
+  onAdd: (label: string) => void;
+  onRename: (place: SavedPlace) => void;
+  onDelete: (place: SavedPlace) => void;
+};
+
+export function SavedPlaceList({
+  places,
+  onAdd,
+  onRename,
+  onDelete,
+}: SavedPlaceListProps) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const isLargeText = useIsLargeText();
+
+  return (
+    <ListGroup>
+      {places.map(place => (
+        <ListRow
+          key={place.id}
+          icon={SAVED_PLACE_ICONS[place.kind]}
+          iconTone="accent"
+          title={place.label}
+          subtitle={place.address}
+          aria-label={t('profile.savedPlaces.renamePlace', {
+            label: place.label,
+            address: place.address,
+          })}
+          indicator={
+            !isLargeText && <Pencil size={19} color={colors.secondaryText} />
+          }
+          onPress={() => onRename(place)}
+          action={
+            <DeleteButton
+              label={t('profile.savedPlaces.deletePlace', {
+                label: place.label,
+              })}
+              onPress={() => onDelete(place)}
+            />
+          }
+        />
+      ))}
+      {listMissingKinds(places).map(kind => (
+        <ListRow
+          key={kind}
+          icon={SAVED_PLACE_ICONS[kind]}
+          iconTone="neutral"
+          title={t(`profile.savedPlaces.addKind.${kind}`)}
+          titleColor="accent"
+          indicator={<Plus size={20} color={colors.accent} />}
+          onPress={() => onAdd(t(`profile.savedPlaces.labels.${kind}`))}
+        />
+      ))}
+    </ListGroup>
+  );
+}
