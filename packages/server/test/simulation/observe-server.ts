@@ -12,15 +12,14 @@ import {
   ProcessorClient,
 } from '../../src/processor-client/processor-client.service.js';
 import type { TestSystem } from '../support/test-system.js';
+import type { LookupResult } from './ride-model.js';
 
 export interface ServerObserver {
   handleAuthorization(result: AuthorizationResult): void;
   /** The server continues once the promise resolves. */
   handleBookingResult(rideId: string, result: BookingResult): Promise<void>;
-  handlePollResult(
-    rideId: string,
-    result: BookingSnapshot | null | undefined
-  ): void;
+  handlePollResult(rideId: string, result: LookupResult): void;
+  handleCancellationResult(rideId: string, result: LookupResult): void;
   handleSnapshot(snapshot: BookingSnapshot): void;
   handlePosition(rideId: string): void;
 }
@@ -54,10 +53,8 @@ export function observeServer(
   observeMethod(dispatchClient, 'getBooking', (result, rideId) =>
     observer.handlePollResult(rideId, result)
   );
-  observeMethod(
-    dispatchClient,
-    'cancelBooking',
-    snapshot => snapshot && observer.handleSnapshot(snapshot)
+  observeMethod(dispatchClient, 'cancelBooking', (result, rideId) =>
+    observer.handleCancellationResult(rideId, result)
   );
   observeMethod(dispatch.webhooks, 'sendSnapshot', (_result, snapshot) =>
     observer.handleSnapshot(snapshot)

@@ -8,6 +8,9 @@ const APPROACH_MS = 10 * MINUTE_MS;
 const NO_SHOW_GRACE_MS = 3 * MINUTE_MS;
 const OVERDUE_MS = 120 * MINUTE_MS;
 
+/** Null if dispatch has lost the booking, and undefined in an outage. */
+export type LookupResult = BookingSnapshot | null | undefined;
+
 export class RideModel {
   state = 'booked';
   cancelReason: 'rider' | 'operator' | null = null;
@@ -29,6 +32,10 @@ export class RideModel {
     return this.isFree ? 0 : this.offer.fareCents;
   }
 
+  private get hasPaidToCancel(): boolean {
+    return this.cancelReason === 'rider' && !this.isFree;
+  }
+
   receiveSnapshot(received: BookingSnapshot, nowMs: number): void {
     if (!this.snapshot || received.version > this.snapshot.version) {
       this.snapshot = received;
@@ -48,11 +55,7 @@ export class RideModel {
     }
   }
 
-  /** `result` is null if dispatch has lost the booking, undefined in an outage. */
-  receivePollResult(
-    result: BookingSnapshot | null | undefined,
-    nowMs: number
-  ): void {
+  receivePollResult(result: LookupResult, nowMs: number): void {
     if (result) {
       this.receiveSnapshot(result, nowMs);
     }
@@ -60,6 +63,14 @@ export class RideModel {
       this.snapshot &&
       nowMs - Date.parse(this.snapshot.dropoffEta) >= OVERDUE_MS;
     if (this.isActive && (result === null || isOverdue)) {
+      this.cancelAsOperator();
+    }
+  }
+
+  receiveCancellationResult(result: LookupResult, nowMs: number): void {
+    if (result) {
+      this.receiveSnapshot(result, nowMs);
+    } else if (result === null && this.hasPaidToCancel) {
       this.cancelAsOperator();
     }
   }
@@ -107,8 +118,7 @@ export class RideModel {
       noShowAt !== null &&
       Date.parse(noShowAt) < Date.parse(this.offer.pickupTo) + NO_SHOW_GRACE_MS;
     if (cancelledBy === 'operator' || isEarlyNoShow) {
-      const hasPaidToCancel = this.cancelReason === 'rider' && !this.isFree;
-      if (this.isActive || hasPaidToCancel) {
+      if (this.isActive || this.hasPaidToCancel) {
         this.cancelAsOperator();
       }
     } else if (

@@ -16,7 +16,7 @@ import {
   LONG_ADVANCE_SECONDS,
 } from './actions.js';
 import type { ServerObserver } from './observe-server.js';
-import type { RideModel } from './ride-model.js';
+import type { LookupResult, RideModel } from './ride-model.js';
 import { type BookingCalls, RiderModel } from './rider-model.js';
 
 const PAST_DEADLINE_SECONDS = 31;
@@ -78,11 +78,12 @@ export class SequenceRunner implements ServerObserver {
     }
   }
 
-  handlePollResult(
-    rideId: string,
-    result: BookingSnapshot | null | undefined
-  ): void {
+  handlePollResult(rideId: string, result: LookupResult): void {
     this.model.findRide(rideId)?.receivePollResult(result, this.nowMs);
+  }
+
+  handleCancellationResult(rideId: string, result: LookupResult): void {
+    this.model.findRide(rideId)?.receiveCancellationResult(result, this.nowMs);
   }
 
   handleSnapshot(snapshot: BookingSnapshot): void {

@@ -2,8 +2,8 @@
 // run in the test's process, so they survive a killed server.
 import { type ChildProcess, spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { type AddressInfo, createServer } from 'node:net';
 import { fileURLToPath } from 'node:url';
+import getPort from 'get-port';
 import {
   createDatabaseIfMissing,
   dropDatabase,
@@ -28,14 +28,6 @@ const NODE_ARGUMENTS = [
   'src/main.ts',
 ];
 const START_TIMEOUT_MS = 50_000;
-
-async function findFreePort(): Promise<number> {
-  const server = createServer().listen(0, LOOPBACK_HOST);
-  await once(server, 'listening');
-  const { port } = server.address() as AddressInfo;
-  await once(server.close(), 'close');
-  return port;
-}
 
 function hasExited(child: ChildProcess): boolean {
   return child.exitCode !== null || child.signalCode !== null;
@@ -63,7 +55,7 @@ export async function startProductionSystem(environment: Environment = {}) {
 
   /** Starts one more instance, which then receives dispatch's webhooks. */
   async function startServer() {
-    const port = await findFreePort();
+    const port = await getPort({ host: LOOPBACK_HOST });
     const url = `http://${LOOPBACK_HOST}:${port}`;
     const child = spawn(process.execPath, NODE_ARGUMENTS, {
       cwd: PACKAGE_DIRECTORY,
