@@ -6,11 +6,13 @@ import { Linking } from 'react-native';
 
 import { useAppStore } from './useAppContext';
 import { useArea } from './useArea';
+import { useSupportPhone } from './useSupportPhone';
 
 /** On a device that cannot make calls, the returned function shows the number. */
 export function useCallSupport(): () => Promise<void> {
   const { t } = useTranslation();
   const { phone } = useArea().operator;
+  const displayedPhone = useSupportPhone();
   const showBanner = useAppStore('banner', state => state.showBanner);
 
   return () =>
@@ -19,7 +21,7 @@ export function useCallSupport(): () => Promise<void> {
         tone: 'accent',
         icon: Phone,
         title: t('common.callSupport'),
-        message: phone,
+        message: displayedPhone,
       })
     );
 }

@@ -12,6 +12,7 @@ import Animated, {
 } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { createLayoutHandler } from '../../helpers/layout';
 import {
   useFollowingCamera,
   type MapFocus,
@@ -108,12 +109,7 @@ export function MapScreenLayout({
 
   return (
     <View style={styles.screen}>
-      <View
-        onLayout={({ nativeEvent: { layout } }) =>
-          setSize({ width: layout.width, height: layout.height })
-        }
-        style={styles.mapArea}
-      >
+      <View onLayout={createLayoutHandler(setSize)} style={styles.mapArea}>
         <AreaMap
           camera={camera}
           isCameraAnimated={!isMotionReduced}
@@ -123,7 +119,9 @@ export function MapScreenLayout({
           {overlays}
         </AreaMap>
         <View
-          onLayout={event => setHeaderHeight(event.nativeEvent.layout.height)}
+          onLayout={createLayoutHandler(({ height }) =>
+            setHeaderHeight(height)
+          )}
           style={[styles.header, { top: insets.top + spacing.s }]}
         >
           <OfflineBanner style={styles.offlineBanner} />

@@ -9,10 +9,11 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import type { SharedValue } from 'react-native-reanimated';
 
+import { createLayoutHandler } from '../../helpers/layout';
 import { createStylesHook, radius, spacing } from '../../theme';
 
 export const SHEET_HANDLE_HEIGHT = 22;
-const COLLAPSED_HEIGHT = 112;
+const COLLAPSED_HEIGHT = 104;
 
 type MapSheetProps = {
   /** Height when expanded, including the handle; taller content scrolls. */
@@ -33,7 +34,7 @@ export function MapSheet({
 }: MapSheetProps) {
   const styles = useStyles();
   const snapPoints = useMemo(
-    () => [Math.min(COLLAPSED_HEIGHT, height - 1), height],
+    () => [COLLAPSED_HEIGHT, Math.max(height, COLLAPSED_HEIGHT + 1)],
     [height]
   );
 
@@ -54,9 +55,9 @@ export function MapSheet({
     >
       <BottomSheetScrollView>
         <View
-          onLayout={event =>
-            onContentHeightChange(event.nativeEvent.layout.height)
-          }
+          onLayout={createLayoutHandler(size =>
+            onContentHeightChange(size.height)
+          )}
           style={[styles.content, { paddingBottom: bottomInset + spacing.s }]}
         >
           {children}
