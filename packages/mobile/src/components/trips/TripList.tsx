@@ -1,9 +1,8 @@
 // The paged list of upcoming and past rides.
 
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { RefreshControl, SectionList, StyleSheet, View } from 'react-native';
+import { SectionList, StyleSheet, View } from 'react-native';
 
 import { groupRides } from '../../helpers/rideSections';
 import {
@@ -11,9 +10,10 @@ import {
   useRideHistory,
 } from '../../hooks/trips/useRideHistory';
 import { useFormatter } from '../../hooks/useFormatter';
+import { useRefreshControl } from '../../hooks/profile/useRefreshControl';
 import { useSavedPlaces } from '../../hooks/useSavedPlaces';
 import type { Ride } from '../../services/types';
-import { spacing, useTheme } from '../../theme';
+import { spacing } from '../../theme';
 import { EmptyState } from '../EmptyState';
 import { ErrorNotice } from '../ErrorNotice';
 import { QueryContent } from '../QueryContent';
@@ -23,19 +23,12 @@ import { TripCard } from './TripCard';
 
 export function TripList() {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   const navigation = useNavigation();
   const { formatMonth } = useFormatter();
   const history = useRideHistory();
   const preloadRide = usePreloadRide();
   const { data: savedPlaces = [] } = useSavedPlaces();
-  const [isRefreshing, setIsRefreshing] = useState(false);
-
-  async function handleRefresh() {
-    setIsRefreshing(true);
-    await history.refetch();
-    setIsRefreshing(false);
-  }
+  const refreshControl = useRefreshControl(history.refetch);
 
   function handleEndReached() {
     if (history.hasNextPage && !history.isFetchNextPageError) {
@@ -94,13 +87,7 @@ export function TripList() {
           />
         )
       }
-      refreshControl={
-        <RefreshControl
-          refreshing={isRefreshing}
-          tintColor={colors.secondaryText}
-          onRefresh={handleRefresh}
-        />
-      }
+      refreshControl={refreshControl}
       onEndReached={handleEndReached}
       stickySectionHeadersEnabled={false}
       contentContainerStyle={styles.content}
