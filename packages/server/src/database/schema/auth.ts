@@ -24,7 +24,10 @@ export const signInCodes = pgTable(
     createdAt: createTimestampColumn().notNull(),
     usedAt: createTimestampColumn(),
   },
-  table => [index('sign_in_codes_email_index').on(table.email, table.id)]
+  table => [
+    index('sign_in_codes_email_index').on(table.email, table.id),
+    index('sign_in_codes_creation_index').on(table.createdAt),
+  ]
 );
 
 export type SignInCodeRow = typeof signInCodes.$inferSelect;
@@ -40,7 +43,10 @@ export const sessions = pgTable(
     createdAt: createTimestampColumn().notNull(),
     expiresAt: createTimestampColumn().notNull(),
   },
-  table => [index('sessions_user_index').on(table.userId)]
+  table => [
+    index('sessions_user_index').on(table.userId),
+    index('sessions_expiry_index').on(table.expiresAt),
+  ]
 );
 
 export type SessionRow = typeof sessions.$inferSelect;
