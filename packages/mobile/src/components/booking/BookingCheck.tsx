@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 
 import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { useArea } from '../../hooks/useArea';
 import { useCallSupport } from '../../hooks/useCallSupport';
+import { useSupportPhone } from '../../hooks/useSupportPhone';
 import { useTheme } from '../../theme';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
@@ -15,7 +15,7 @@ import { Screen } from '../Screen';
 export function BookingCheck() {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const { phone } = useArea().operator;
+  const phone = useSupportPhone();
   const callSupport = useCallSupport();
   useAnnouncement(t('payment.checking.title'));
 

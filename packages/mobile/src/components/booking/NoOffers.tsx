@@ -28,6 +28,7 @@ import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useArea } from '../../hooks/useArea';
 import { useCallSupport } from '../../hooks/useCallSupport';
 import { useFormatter } from '../../hooks/useFormatter';
+import { useSupportPhone } from '../../hooks/useSupportPhone';
 import { hasErrorCode, NetworkError } from '../../services/errors';
 import type { TripEndRole } from '../../stores/tripDraftStore';
 import { Button } from '../Button';
@@ -60,6 +61,7 @@ export function NoOffers({
   const navigation = useNavigation();
   const formatter = useFormatter();
   const area = useArea();
+  const phone = useSupportPhone();
   const callSupport = useCallSupport();
   const { mobilityNeeds } = useTripOptions();
   const retryAction = {
@@ -131,7 +133,7 @@ export function NoOffers({
       return {
         icon: WifiOff,
         title: t('booking.offline.title'),
-        message: t('booking.offline.message', { phone: area.operator.phone }),
+        message: t('booking.offline.message', { phone }),
         action: retryAction,
         children: (
           <Button

@@ -3,14 +3,14 @@
 import Phone from 'lucide-react-native/icons/phone';
 import { useTranslation } from 'react-i18next';
 
-import { useArea } from '../../hooks/useArea';
 import { useCallSupport } from '../../hooks/useCallSupport';
+import { useSupportPhone } from '../../hooks/useSupportPhone';
 import { ListGroup } from '../ListGroup';
 import { ListRow } from '../ListRow';
 
 export function OfflineBookingNotice() {
   const { t } = useTranslation();
-  const { phone } = useArea().operator;
+  const phone = useSupportPhone();
   const callSupport = useCallSupport();
   return (
     <ListGroup>

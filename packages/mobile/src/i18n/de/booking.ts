@@ -37,18 +37,18 @@ export const booking: typeof english = {
   location: {
     undetermined: {
       title: 'Standort verwenden',
-      message: 'So finden wir den nächsten Haltepunkt.',
+      message: 'Für den nächsten Haltepunkt.',
     },
     denied: {
       title: 'Standort ist aus',
-      message: 'Start eingeben oder Zugriff erlauben.',
+      message: 'Start eingeben oder einschalten.',
     },
     unavailable: {
       title: 'Standort nicht gefunden',
       message: 'Bitte geben Sie Ihren Start ein.',
     },
     outside: {
-      title: 'Sie sind nicht im Bediengebiet',
+      title: 'Nicht im Bediengebiet',
       message: 'Wählen Sie einen Start in {{area}}.',
     },
   },

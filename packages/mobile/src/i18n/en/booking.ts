@@ -28,24 +28,24 @@ export const booking = {
     alwaysOpen: 'Running around the clock',
     closed: 'Not running now',
     closedTitle: 'Outside service hours',
-    nextService: 'Service starts again: {{time}}',
+    nextService: 'Next service: {{time}}',
     noNextService: 'No shuttles are running at the moment.',
   },
   location: {
     undetermined: {
       title: 'Use my location',
-      message: 'So we can find the stop nearest to you.',
+      message: 'To find the stop nearest to you.',
     },
     denied: {
       title: 'Location is off',
-      message: 'Enter your start, or allow it in Settings.',
+      message: 'Type your start, or turn it on.',
     },
     unavailable: {
       title: 'We can’t find your location',
       message: 'Please enter your start address.',
     },
     outside: {
-      title: 'You’re outside the service area',
+      title: 'You’re outside our area',
       message: 'Choose a start in {{area}}.',
     },
   },

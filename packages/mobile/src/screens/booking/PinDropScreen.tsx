@@ -101,9 +101,9 @@ function useInitialCamera({ purpose }: PlacePurpose): MapCamera {
   const end = useAppStore('tripDraft', state =>
     purpose === 'savedPlace' ? null : state[purpose]
   );
-  const center = [end === 'currentLocation' ? null : end, position].find(
-    candidate => candidate && isInsideArea(candidate, area)
-  );
+  const positionInArea =
+    position && isInsideArea(position, area) ? position : null;
+  const center = end && end !== 'currentLocation' ? end : positionInArea;
   return center
     ? { center: { lat: center.lat, lng: center.lng }, zoom: PIN_ZOOM }
     : fitCamera(getAreaVertices(area), {
