@@ -1,11 +1,22 @@
 // Babel setup for Metro and Jest.
 
-module.exports = {
-  presets: ['module:@react-native/babel-preset'],
-  plugins: [
-    // zod uses `export * as name`, which the preset does not transform.
-    '@babel/plugin-transform-export-namespace-from',
-    // Must stay last.
-    'react-native-worklets/plugin',
-  ],
+const { readBuildConfig } = require('./scripts/build-config');
+
+module.exports = api => {
+  const isMetro = api.caller(caller => caller?.name === 'metro');
+  const isRelease = api.env('production');
+  const constants = isMetro
+    ? { BUILD_CONFIG: readBuildConfig(process.env, { isRelease }) }
+    : {};
+
+  return {
+    presets: ['module:@react-native/babel-preset'],
+    plugins: [
+      ['transform-define', constants],
+      // zod uses `export * as name`, which the preset does not transform.
+      '@babel/plugin-transform-export-namespace-from',
+      // Must stay last.
+      'react-native-worklets/plugin',
+    ],
+  };
 };
