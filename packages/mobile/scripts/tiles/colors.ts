@@ -1,7 +1,9 @@
 // The map's colours in both themes.
 
+import { darkColors, lightColors } from '../../src/theme/colors';
+
 const light = {
-  land: '#F4F3F0',
+  land: lightColors.mapLand,
   builtUp: '#EEEDE9',
   building: '#E3E1DC',
   park: '#D9EBCF',
@@ -21,7 +23,7 @@ const light = {
 export type MapColors = typeof light;
 
 const dark: MapColors = {
-  land: '#202226',
+  land: darkColors.mapLand,
   builtUp: '#24262B',
   building: '#2D3036',
   park: '#213028',
