@@ -103,3 +103,18 @@ body > div[style*='safe-area-inset-top'] {
   border-radius: 3px;
   background: currentColor;
 }
+
+/* react-native-web ignores `thumbColor` while a switch is on, and draws a
+   thinner track than a phone does. */
+div:has(> input[role='switch']) {
+  zoom: 1.25;
+}
+
+div:has(> input[role='switch']) > :nth-child(1) {
+  height: 100%;
+}
+
+div:has(> input[role='switch']) > :nth-child(2) {
+  scale: 0.82;
+  background-color: white !important;
+}

@@ -1,8 +1,7 @@
 // Gallery states of the Profile tab, its settings, and help and legal.
 
 import { queryKeys } from '../../../src/services/queryKeys';
-import { createBookedRide, RIDE_ID } from '../../fixtures';
-import { createProfileRoutes } from '../../fixtures/profileRoutes';
+import { createBookedRide, createProfileRoutes, RIDE_ID } from '../../fixtures';
 import type { GalleryState, Interaction } from '../types';
 
 const routes = createProfileRoutes();

@@ -2,12 +2,12 @@
 
 import {
   createCard,
+  createProfileRoutes,
   createSavedPlace,
   createSecondCard,
   DESTINATION,
   STATION,
 } from '../../fixtures';
-import { createProfileRoutes } from '../../fixtures/profileRoutes';
 import type { ScenarioParts } from '../../stand-ins/prepareScenario';
 import type { GalleryState } from '../types';
 

@@ -28,7 +28,7 @@ export function CardList({ cards, onRemove }: CardListProps) {
       ? card.id === setDefault.variables
       : card.isDefault;
     const name = formatCardName(card.brand, card.last4);
-    const expiry = t('profile.paymentMethods.expires', {
+    const expiry = t('payment.cardExpiry', {
       expiry: formatCardExpiry(card.expiryMonth, card.expiryYear),
     });
 

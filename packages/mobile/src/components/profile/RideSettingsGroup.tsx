@@ -5,6 +5,7 @@ import Accessibility from 'lucide-react-native/icons/accessibility';
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import CreditCard from 'lucide-react-native/icons/credit-card';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
 import { formatCardBrand } from '../../helpers/cards';
 import { usePaymentMethods } from '../../hooks/usePaymentMethods';
@@ -12,11 +13,15 @@ import { useSavedPlaces } from '../../hooks/useSavedPlaces';
 import { ListGroup } from '../ListGroup';
 import { ListRow } from '../ListRow';
 
+/** On a narrower screen, a card's brand would make the row's title wrap. */
+const MIN_WIDTH_FOR_BRAND = 360;
+
 export function RideSettingsGroup() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const placeCount = useSavedPlaces().data?.length;
   const card = usePaymentMethods().data?.find(({ isDefault }) => isDefault);
+  const hasRoomForBrand = useWindowDimensions().width >= MIN_WIDTH_FOR_BRAND;
 
   return (
     <ListGroup>
@@ -30,13 +35,17 @@ export function RideSettingsGroup() {
       <ListRow
         icon={CreditCard}
         title={t('profile.paymentMethods.title')}
-        value={card && `${formatCardBrand(card.brand)} ${card.last4}`}
+        value={
+          card && hasRoomForBrand
+            ? `${formatCardBrand(card.brand)} ${card.last4}`
+            : card?.last4
+        }
         hasChevron
         onPress={() => navigation.navigate('PaymentMethods')}
       />
       <ListRow
         icon={Accessibility}
-        title={t('profile.mobilityNeeds')}
+        title={t('booking.needs.title')}
         hasChevron
         onPress={() => navigation.navigate('MobilityNeeds')}
       />

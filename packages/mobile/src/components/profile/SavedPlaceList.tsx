@@ -1,8 +1,5 @@
 // The saved places, and shortcuts to add Home and Work while they are missing.
 
-import Briefcase from 'lucide-react-native/icons/briefcase';
-import House from 'lucide-react-native/icons/house';
-import MapPin from 'lucide-react-native/icons/map-pin';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
@@ -10,15 +7,10 @@ import { useTranslation } from 'react-i18next';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
 import type { SavedPlace } from '../../services/types';
 import { useTheme } from '../../theme';
+import { SAVED_PLACE_ICONS } from '../booking/placeIcons';
 import { ListGroup } from '../ListGroup';
 import { ListRow } from '../ListRow';
 import { DeleteButton } from './DeleteButton';
-
-export const SAVED_PLACE_ICONS = {
-  home: House,
-  work: Briefcase,
-  other: MapPin,
-};
 
 export function listMissingKinds(places: SavedPlace[]) {
   return (['home', 'work'] as const).filter(
@@ -75,10 +67,10 @@ export function SavedPlaceList({
           key={kind}
           icon={SAVED_PLACE_ICONS[kind]}
           iconTone="neutral"
-          title={t(`profile.savedPlaces.addKind.${kind}`)}
+          title={t(`booking.shortcuts.add.${kind}`)}
           titleColor="accent"
           indicator={<Plus size={20} color={colors.accent} />}
-          onPress={() => onAdd(t(`profile.savedPlaces.labels.${kind}`))}
+          onPress={() => onAdd(t(`booking.shortcuts.label.${kind}`))}
         />
       ))}
     </ListGroup>

@@ -9,8 +9,7 @@ export const profile: typeof english = {
   tooLong: 'Bitte verwenden Sie höchstens {{maxLength}} Zeichen.',
   guest: {
     title: 'Sie sind als Gast unterwegs',
-    message:
-      'Melden Sie sich an, um Fahrten zu buchen sowie Orte und Karten zu speichern.',
+    message: 'Melden Sie sich an, um Fahrten zu buchen und Orte zu speichern.',
   },
   contact: {
     title: 'Profil ändern',
@@ -27,8 +26,6 @@ export const profile: typeof english = {
     title: 'Gespeicherte Orte',
     emptyTitle: 'Zuhause oder Arbeit hinzufügen',
     emptyMessage: 'Speichern Sie häufige Ziele und buchen Sie im Nu.',
-    labels: { home: 'Zuhause', work: 'Arbeit' },
-    addKind: { home: 'Zuhause hinzufügen', work: 'Arbeit hinzufügen' },
     add: 'Ort hinzufügen',
     addTitle: 'Ort speichern',
     label: 'Name des Ortes',
@@ -48,9 +45,7 @@ export const profile: typeof english = {
     emptyTitle: 'Noch keine Karte',
     emptyMessage:
       'Hinterlegen Sie eine Kredit- oder Debitkarte, dann geht das Buchen schneller.',
-    add: 'Karte hinzufügen',
     default: 'Standard',
-    expires: 'Gültig bis {{expiry}}',
     note: 'Der Fahrpreis wird bei der Buchung auf Ihrer Standardkarte reserviert und nach der Fahrt abgebucht.',
     removeCard: '{{card}} entfernen',
     removeTitle: 'Karte entfernen?',
@@ -58,7 +53,6 @@ export const profile: typeof english = {
       '{{card}} wird entfernt. Eine bereits gebuchte Fahrt wird noch über diese Karte abgerechnet.',
     remove: 'Karte entfernen',
   },
-  mobilityNeeds: 'Mobilitäts\u00adbedarf',
   language: {
     title: 'Sprache',
     names: { de: 'Deutsch', en: 'Englisch' },

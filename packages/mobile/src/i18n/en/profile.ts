@@ -6,7 +6,8 @@ export const profile = {
   tooLong: 'Use at most {{maxLength}} characters.',
   guest: {
     title: 'You’re browsing as a guest',
-    message: 'Sign in to book rides and to save your places and cards.',
+    message:
+      'Sign in to book rides, follow your shuttle and save your favourite places.',
   },
   contact: {
     title: 'Edit profile',
@@ -21,9 +22,8 @@ export const profile = {
   savedPlaces: {
     title: 'Saved places',
     emptyTitle: 'Add home or work',
-    emptyMessage: 'Save the places you often go to, and book in three taps.',
-    labels: { home: 'Home', work: 'Work' },
-    addKind: { home: 'Add home', work: 'Add work' },
+    emptyMessage:
+      'Save the places that you often travel to, and book a ride in three taps.',
     add: 'Add a place',
     addTitle: 'Save this place',
     label: 'Name of the place',
@@ -41,18 +41,16 @@ export const profile = {
   paymentMethods: {
     title: 'Payment methods',
     emptyTitle: 'No card yet',
-    emptyMessage: 'Add a credit or debit card now, and booking is quicker.',
-    add: 'Add a card',
+    emptyMessage:
+      'Add a credit or debit card now, so that your first booking is quicker.',
     default: 'Default',
-    expires: 'Expires {{expiry}}',
     note: 'The fare is reserved on your default card when you book, and charged after the ride.',
     removeCard: 'Remove {{card}}',
     removeTitle: 'Remove this card?',
     removeMessage:
-      '{{card}} will be removed. A ride that you already booked with it is still charged to it.',
+      '{{card}} will be removed. A ride that you’ve already booked with this card is still charged to it.',
     remove: 'Remove card',
   },
-  mobilityNeeds: 'Mobility needs',
   language: {
     title: 'Language',
     names: { de: 'German', en: 'English' },
@@ -68,13 +66,13 @@ export const profile = {
     },
     delays: {
       title: 'Delays',
-      description: 'When your drop-off moves by 5 minutes or more',
+      description: 'When your drop-off moves by 5\u00a0minutes or more',
     },
     reminders: {
       title: 'Reminder to leave',
-      description: 'When it’s time to walk to your stop',
+      description: 'When it’s time to start walking to your pickup stop',
     },
-    note: 'Booking confirmations and receipts always come by e-mail.',
+    note: 'We always e-mail your confirmations and receipts.',
     deniedTitle: 'Notifications are blocked',
     deniedMessage: 'Allow them for Ortolo in your phone’s settings.',
     openSettings: 'Open settings',

@@ -4,6 +4,7 @@ import { FormikProvider } from 'formik';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { useTranslation } from 'react-i18next';
 
+import { SAVED_PLACE_ICONS } from '../../components/booking/placeIcons';
 import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
 import { DiscardGuard } from '../../components/DiscardGuard';
@@ -12,10 +13,7 @@ import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
 import { PlaceLabelField } from '../../components/profile/PlaceLabelField';
-import {
-  listMissingKinds,
-  SAVED_PLACE_ICONS,
-} from '../../components/profile/SavedPlaceList';
+import { listMissingKinds } from '../../components/profile/SavedPlaceList';
 import { Screen } from '../../components/Screen';
 import { useGoBackWhenSaved } from '../../hooks/profile/useGoBackWhenSaved';
 import { usePlaceLabelForm } from '../../hooks/profile/usePlaceLabelForm';
@@ -33,7 +31,7 @@ export function AddSavedPlaceScreen({ route }: ScreenProps<'AddSavedPlace'>) {
   useGoBackWhenSaved(addition.isSuccess);
 
   function renderSuggestion(kind: 'home' | 'work') {
-    const label = t(`profile.savedPlaces.labels.${kind}`);
+    const label = t(`booking.shortcuts.label.${kind}`);
     return (
       <Button
         key={kind}

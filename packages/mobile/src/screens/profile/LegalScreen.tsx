@@ -1,7 +1,10 @@
 // One legal page: terms, privacy notice, imprint or map credits.
 
+import Building2 from 'lucide-react-native/icons/building-2';
+import MapIcon from 'lucide-react-native/icons/map';
 import { useTranslation } from 'react-i18next';
 
+import { FactCard } from '../../components/profile/FactCard';
 import { LegalSections } from '../../components/profile/LegalSections';
 import { QueryContent } from '../../components/QueryContent';
 import { Screen } from '../../components/Screen';
@@ -34,7 +37,7 @@ function Imprint() {
       text: `${formatPhoneNumber(phone)}\n${email}`,
     },
   ];
-  return <LegalSections sections={sections} />;
+  return <FactCard icon={Building2} sections={sections} />;
 }
 
 function MapCredits() {
@@ -57,7 +60,7 @@ function MapCredits() {
       text: t('profile.legal.licenceText'),
     });
   }
-  return <LegalSections sections={sections} />;
+  return <FactCard icon={MapIcon} sections={sections} />;
 }
 
 export function LegalScreen({ route }: ScreenProps<'Legal'>) {

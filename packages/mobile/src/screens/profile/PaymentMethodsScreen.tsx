@@ -32,7 +32,7 @@ export function PaymentMethodsScreen({
         cardsQuery.data && (
           <Button
             icon={Plus}
-            label={t('profile.paymentMethods.add')}
+            label={t('payment.addCard')}
             onPress={() => navigation.navigate('AddCard')}
           />
         )
