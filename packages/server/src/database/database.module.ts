@@ -1,11 +1,15 @@
 // Provides the database and LISTEN/NOTIFY to every module.
 import { Global, Module, type OnApplicationShutdown } from '@nestjs/common';
-import { drizzle } from 'drizzle-orm/node-postgres';
 import { Pool } from 'pg';
+import { SECOND_MS } from '../common/duration.js';
 import { AppConfig } from '../config/app-config.js';
 import { createConnectionPool } from './connection-pool.js';
-import { Database } from './database.js';
+import { createDatabase, Database } from './database.js';
 import { PubSubService } from './pub-sub.service.js';
+
+const STATEMENT_TIMEOUT_MS = 30 * SECOND_MS;
+/** Frees the row locks of an instance that froze or lost its network. */
+const IDLE_TRANSACTION_TIMEOUT_MS = 20 * SECOND_MS;
 
 @Global()
 @Module({
@@ -14,12 +18,15 @@ import { PubSubService } from './pub-sub.service.js';
       provide: Pool,
       inject: [AppConfig],
       useFactory: (config: AppConfig) =>
-        createConnectionPool(config.databaseUrl, config.databasePoolSize),
+        createConnectionPool(config.databaseUrl, config.databasePoolSize, {
+          statement_timeout: STATEMENT_TIMEOUT_MS,
+          idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
+        }),
     },
     {
       provide: Database,
       inject: [Pool],
-      useFactory: (pool: Pool) => drizzle(pool, { casing: 'snake_case' }),
+      useFactory: createDatabase,
     },
     PubSubService,
   ],

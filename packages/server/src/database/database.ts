@@ -1,6 +1,6 @@
 // The Drizzle database, as an injection token, and helpers for repositories.
-import { NodePgDatabase } from 'drizzle-orm/node-postgres';
-import pg from 'pg';
+import { drizzle, NodePgDatabase } from 'drizzle-orm/node-postgres';
+import type { Pool } from 'pg';
 
 export abstract class Database extends NodePgDatabase {}
 
@@ -9,15 +9,24 @@ export type Transaction = Parameters<Parameters<Database['transaction']>[0]>[0];
 /** Runs a query inside a transaction or, given the database, on its own. */
 export type Executor = Database | Transaction;
 
-const UNIQUE_VIOLATION = '23505';
+const DRIZZLE_CONFIG = { casing: 'snake_case' } as const;
 
-export function isUniqueViolation(error: unknown, constraint: string): boolean {
-  return (
-    error instanceof Error &&
-    error.cause instanceof pg.DatabaseError &&
-    error.cause.code === UNIQUE_VIOLATION &&
-    error.cause.constraint === constraint
-  );
+export function createDatabase(pool: Pool): Database {
+  const database = drizzle(pool, DRIZZLE_CONFIG);
+  // Drizzle does not release its connection if BEGIN fails, so each lost
+  // connection could shrink the pool for good.
+  database.transaction = async (operation, config) => {
+    const client = await pool.connect();
+    try {
+      return await drizzle(client, DRIZZLE_CONFIG).transaction(
+        operation,
+        config
+      );
+    } finally {
+      client.release();
+    }
+  };
+  return database;
 }
 
 /** The row of a statement that always returns one, such as INSERT RETURNING. */
