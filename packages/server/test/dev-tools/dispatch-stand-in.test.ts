@@ -88,6 +88,25 @@ describe('automatic mode', () => {
       endedAt: completedRide.dropoffEta,
     });
   });
+
+  test('completes rides although a poll overlaps a long clock advance', async () => {
+    const otherRider = await system.createRider();
+    const otherRide = await otherRider.bookRide();
+
+    await Promise.all([system.advanceClock(3 * 60 * 60), system.reconcile()]);
+
+    expect((await otherRider.getRide(otherRide.id)).state).toBe('completed');
+  });
+
+  test('finishes a clock advance only after events that the timer is sending', async () => {
+    system.clock.advanceTime(7 * 60);
+    const timerRun = system.dispatch.playDueEvents();
+
+    await system.advanceClock(0);
+
+    expect((await rider.getRide(ride.id)).payment.status).toBe('captured');
+    await timerRun;
+  });
 });
 
 describe('manual mode', () => {

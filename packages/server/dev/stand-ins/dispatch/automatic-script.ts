@@ -1,10 +1,20 @@
 // The script that plays a ride in automatic mode. It meets the booking's ETAs.
 import { MINUTE_MS, SECOND_MS } from '../../../src/common/duration.js';
+import type {
+  BookingSnapshot,
+  RidePosition,
+} from '../../../src/dispatch-client/dispatch-contract.js';
 import type { FakeBooking } from './fake-booking.js';
 import { BOARDING_DURATION_MS } from './plan-offers.js';
 import type { RideEvent } from './ride-event.js';
 
-export interface ScriptStep {
+/** What dispatch tells the server about one step. */
+export interface StepReport {
+  snapshot: BookingSnapshot;
+  position: RidePosition | undefined;
+}
+
+interface ScriptStep {
   event: RideEvent;
   time: Date;
 }
@@ -16,7 +26,7 @@ const POOLING_START_MS = 20 * SECOND_MS;
 const POOLING_DELAY_MINUTES = 1;
 
 /** Returns the booking's next event and when it is due; none once it ended. */
-export function getNextScriptStep({
+function getNextScriptStep({
   snapshot,
   plan,
   bookedAt,
@@ -61,4 +71,21 @@ export function getNextScriptStep({
     default:
       return undefined;
   }
+}
+
+/** Applies the steps that are due at `now`, each at its own time. */
+export function applyDueSteps(booking: FakeBooking, now: Date): StepReport[] {
+  const reports: StepReport[] = [];
+  let step = getNextScriptStep(booking);
+  while (step && step.time <= now) {
+    const { event, time } = step;
+    booking.applyEvent(event, time);
+    reports.push({
+      snapshot: booking.snapshot,
+      position:
+        event.type === 'assign_vehicle' ? booking.getPosition(time) : undefined,
+    });
+    step = getNextScriptStep(booking);
+  }
+  return reports;
 }

@@ -9,7 +9,7 @@ import type {
 } from '../../../src/dispatch-client/dispatch-contract.js';
 import type { RoutingService } from '../../../src/routing/routing.service.js';
 import { findApproachPath } from './approach-path.js';
-import { getNextScriptStep } from './automatic-script.js';
+import { applyDueSteps, type StepReport } from './automatic-script.js';
 import { FakeBooking } from './fake-booking.js';
 import {
   type OfferPlan,
@@ -36,6 +36,7 @@ export class FakeDispatch {
   private readonly plans = new Map<string, OfferPlan>();
   /** Rides that were cancelled before their booking arrived. */
   private readonly blockedRideIds = new Set<string>();
+  private lastDelivery = Promise.resolve();
 
   constructor(
     private readonly routing: RoutingService,
@@ -128,21 +129,29 @@ export class FakeDispatch {
     await this.sendPositions([...this.bookings.keys()], time);
   }
 
-  /** In automatic mode, applies and sends every scripted event that is due. */
-  async playDueEvents(): Promise<void> {
-    for (const [rideId, booking] of this.bookings) {
-      let step = getNextScriptStep(booking);
-      while (
-        this.settings.simulationMode === 'automatic' &&
-        step &&
-        step.time <= this.clock.now()
-      ) {
-        booking.applyEvent(step.event, step.time);
-        await this.webhooks.sendSnapshot(booking.snapshot);
-        if (step.event.type === 'assign_vehicle') {
-          await this.sendPositions([rideId], step.time);
-        }
-        step = getNextScriptStep(booking);
+  /**
+   * In automatic mode, applies every scripted event that is due, and resolves
+   * once these and all earlier ones are delivered. It applies them before it
+   * sends any, so that a poll after a long clock advance finds no overdue ride.
+   */
+  playDueEvents(): Promise<void> {
+    const reports =
+      this.settings.simulationMode === 'automatic'
+        ? [...this.bookings.values()].flatMap(booking =>
+            applyDueSteps(booking, this.clock.now())
+          )
+        : [];
+    const delivery = this.lastDelivery.then(() => this.sendReports(reports));
+    // The caller receives a failure; later deliveries go on.
+    this.lastDelivery = delivery.catch(() => undefined);
+    return delivery;
+  }
+
+  private async sendReports(reports: StepReport[]): Promise<void> {
+    for (const { snapshot, position } of reports) {
+      await this.webhooks.sendSnapshot(snapshot);
+      if (position) {
+        await this.webhooks.sendPositions([position]);
       }
     }
   }
