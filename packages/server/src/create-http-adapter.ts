@@ -5,7 +5,9 @@ import type {
   FastifyReply,
   FastifyRequest,
   onRequestHookHandler,
+  onSendHookHandler,
 } from 'fastify';
+import { STATUS_BY_ERROR_CODE } from './common/api-error.js';
 import { sendApiError } from './common/api-exception.filter.js';
 import {
   applyBodyLimit,
@@ -14,6 +16,7 @@ import {
 import { sendClientError } from './common/client-error.js';
 import type { Clock } from './common/clock.js';
 import { getCommonHeaders } from './common/common-headers.js';
+import { discardRequest } from './common/discard-request.js';
 import type { AppConfig } from './config/app-config.js';
 import { logResponse } from './logging/log-response.js';
 
@@ -30,6 +33,19 @@ const ignoreContentTypeWithoutBody: onRequestHookHandler = (
     delete headers['content-type'];
   }
   done();
+};
+
+const discardOversizedBody: onSendHookHandler = (
+  request,
+  reply,
+  _payload,
+  done
+) => {
+  if (reply.statusCode === STATUS_BY_ERROR_CODE.payload_too_large) {
+    void discardRequest(request.raw).then(() => done());
+  } else {
+    done();
+  }
 };
 
 export function createHttpAdapter(
@@ -57,6 +73,7 @@ export function createHttpAdapter(
     .addHook('onRoute', applyBodyLimit)
     .addHook('onRequest', ignoreContentTypeWithoutBody)
     .addHook('onResponse', logResponse)
+    .addHook('onSend', discardOversizedBody)
     .addHook('onSend', (_request, reply, payload, done) => {
       reply.headers(getCommonHeaders(clock));
       done(null, payload);

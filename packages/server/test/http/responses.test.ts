@@ -105,6 +105,30 @@ describe.each([
   });
 });
 
+test.each([
+  ['body', '/auth/code', 'a'.repeat(20_000_000)],
+  ['URL', `/auth/code?${'a'.repeat(8_000_000)}`, ''],
+])(
+  'a client that is still sending a huge %s receives the 413',
+  async (_part, path, body) => {
+    const response = await fetch(system.url + path, {
+      method: 'POST',
+      headers: { 'content-type': 'application/json' },
+      body,
+    });
+
+    expect(await response.json()).toMatchObject({ code: 'payload_too_large' });
+  }
+);
+
+test('an oversized body that never arrives is refused all the same', async () => {
+  await system.guest
+    .post('/auth/code')
+    .type('json')
+    .set('Content-Length', String(BODY_LIMIT_BYTES + 1))
+    .expect(413);
+});
+
 test('a request without a body may still declare JSON', async () => {
   const rider = await system.signIn();
 
