@@ -21,6 +21,17 @@ import { FixedWindowStorage } from './fixed-window-storage.js';
 
 export const RATE_LIMIT_TIER_KEY = 'rateLimitTier';
 
+export function createRateLimitException(
+  limit: number,
+  retryAfterSeconds: number
+): ApiException {
+  return new ApiException(
+    'rate_limited',
+    `This route allows ${limit} requests per minute`,
+    { retryAfterSeconds }
+  );
+}
+
 @Injectable()
 class RateLimitGuard extends ThrottlerGuard {
   protected override async getTracker(
@@ -33,11 +44,7 @@ class RateLimitGuard extends ThrottlerGuard {
     _context: ExecutionContext,
     { limit, timeToBlockExpire }: ThrottlerLimitDetail
   ): Promise<void> {
-    throw new ApiException(
-      'rate_limited',
-      `This route allows ${limit} requests per minute`,
-      { retryAfterSeconds: timeToBlockExpire }
-    );
+    throw createRateLimitException(limit, timeToBlockExpire);
   }
 }
 

@@ -4,6 +4,7 @@ import { Injectable, type OnModuleInit } from '@nestjs/common';
 import { HttpAdapterHost } from '@nestjs/core';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { sendApiError } from '../common/api-exception.filter.js';
+import { createValidationException } from '../common/api-exception.js';
 import { RideStreamService, type StreamGrant } from './ride-stream.service.js';
 
 const GRANT_PROPERTY = 'streamGrant';
@@ -29,6 +30,11 @@ export class RideStreamRoute implements OnModuleInit {
             request.headers.authorization,
             request.params.id
           );
+          if (!request.ws) {
+            throw createValidationException({
+              request: 'Must be a WebSocket upgrade',
+            });
+          }
           request.setDecorator(GRANT_PROPERTY, grant);
         },
         errorHandler: (error, _request, reply) => sendApiError(reply, error),

@@ -5,7 +5,6 @@ import {
   type OnModuleDestroy,
   type OnModuleInit,
 } from '@nestjs/common';
-import { z } from 'zod';
 import {
   SESSION_ENDED_CHANNEL,
   SessionsService,
@@ -13,7 +12,10 @@ import {
 import { ApiException } from '../common/api-exception.js';
 import { Clock } from '../common/clock.js';
 import type { AuthenticatedSession } from '../common/current-session.decorator.js';
-import { SECOND_MS } from '../common/duration.js';
+import { MINUTE_MS, SECOND_MS } from '../common/duration.js';
+import { FixedWindowStorage } from '../common/fixed-window-storage.js';
+import { isUuid } from '../common/is-uuid.js';
+import { createRateLimitException } from '../common/rate-limit.js';
 import { AppConfig } from '../config/app-config.js';
 import { PubSubService } from '../database/pub-sub.service.js';
 import {
@@ -31,11 +33,10 @@ export interface StreamGrant {
   authorization: string | undefined;
 }
 
-const rideIdSchema = z.uuid();
-
 @Injectable()
 export class RideStreamService implements OnModuleInit, OnModuleDestroy {
   private readonly registry = new RideStreamRegistry();
+  private readonly upgradeCounts = new FixedWindowStorage();
   private heartbeatTimer: NodeJS.Timeout | undefined;
 
   constructor(
@@ -94,11 +95,12 @@ export class RideStreamService implements OnModuleInit, OnModuleDestroy {
         'The bearer token is missing or invalid'
       );
     }
-    if (!rideIdSchema.safeParse(rideId).success) {
+    await this.countUpgrade(session);
+    if (!isUuid(rideId)) {
       throw new ApiException('not_found', 'id is not a UUID');
     }
     const ride = await this.rideReader.getRide(session.userId, rideId);
-    if (this.hasReachedLimit(session)) {
+    if (this.hasMaxStreamCount(session)) {
       throw new ApiException(
         'rate_limited',
         `A user can have ${this.config.maxStreamsPerUser} open streams`,
@@ -117,7 +119,7 @@ export class RideStreamService implements OnModuleInit, OnModuleDestroy {
     { rideId, session, authorization }: StreamGrant
   ): void {
     // Simultaneous upgrades can all pass the first check.
-    if (this.hasReachedLimit(session)) {
+    if (this.hasMaxStreamCount(session)) {
       socket.close(CLOSE_CODES.tooManyStreams);
       return;
     }
@@ -131,7 +133,19 @@ export class RideStreamService implements OnModuleInit, OnModuleDestroy {
     stream.synchronize();
   }
 
-  private hasReachedLimit({ userId }: AuthenticatedSession): boolean {
+  private async countUpgrade({ userId }: AuthenticatedSession): Promise<void> {
+    const limit = this.config.rateLimitsPerMinute.user;
+    const { isBlocked, timeToBlockExpire } = await this.upgradeCounts.increment(
+      userId,
+      MINUTE_MS,
+      limit
+    );
+    if (isBlocked) {
+      throw createRateLimitException(limit, timeToBlockExpire);
+    }
+  }
+
+  private hasMaxStreamCount({ userId }: AuthenticatedSession): boolean {
     return (
       this.registry.countUserStreams(userId) >= this.config.maxStreamsPerUser
     );

@@ -4,6 +4,7 @@ import { Injectable } from '@nestjs/common';
 import { ApiException } from '../common/api-exception.js';
 import { Clock } from '../common/clock.js';
 import { addMilliseconds, SECOND_MS } from '../common/duration.js';
+import { isUuid } from '../common/is-uuid.js';
 import { Database, type Transaction } from '../database/database.js';
 import type { OfferRow } from '../database/schema/offers.js';
 import type { RideRow } from '../database/schema/rides.js';
@@ -74,10 +75,13 @@ export class BookingAttemptService {
   ) {}
 
   /** Commits an open ride with a pending payment, or throws the refusal. */
-  openAttempt(
+  async openAttempt(
     userId: string,
     request: BookRideRequest
   ): Promise<AttemptResult> {
+    if (!isUuid(request.offerId)) {
+      throw createOfferExpiredException();
+    }
     return this.database.transaction(async transaction => {
       const user = await this.usersService.lockUser(transaction, userId);
       const earlierRide = await this.repository.lockRideByOffer(

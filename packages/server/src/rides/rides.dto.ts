@@ -14,12 +14,17 @@ import {
 } from '../routing/routing.dto.js';
 import { ratingSchema } from './ratings.dto.js';
 
+// An id of any other form than the server's is unknown, not invalid.
+const opaqueIdSchema = z.string().min(1).max(200);
+
 export const bookRideSchema = z
   .object({
-    offerId: z.uuid().describe('Also the idempotency key of the request'),
+    offerId: opaqueIdSchema.describe('Also the idempotency key of the request'),
     originAddress: addressSchema,
     destAddress: addressSchema,
-    paymentMethodId: z.uuid().nullish().describe('The default card if absent'),
+    paymentMethodId: opaqueIdSchema
+      .nullish()
+      .describe('The default card if absent'),
   })
   .meta({ id: 'BookRideRequest' });
 

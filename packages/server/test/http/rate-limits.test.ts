@@ -60,6 +60,14 @@ describe('without a proxy', () => {
     }
   });
 
+  test('the ride stream has the limit of other routes with a session', async () => {
+    const rider = await system.signIn();
+
+    expect(
+      await countAcceptedRequests(() => rider.get('/rides/1/stream'))
+    ).toBe(5);
+  });
+
   test('the limit resets after a minute of system time', async () => {
     await countAcceptedRequests(() => system.guest.get('/places?q=markt'));
 

@@ -37,6 +37,16 @@ describe('nothing is reserved or booked', () => {
     expect(error).toMatchObject({ status: 409, code: 'offer_expired' });
   });
 
+  test.each(['offer-1', 'offer\0'])(
+    'for the malformed offer id %j',
+    async id => {
+      const error = await requestRefusedBooking(await system.createRider(), {
+        id,
+      });
+      expect(error).toMatchObject({ status: 409, code: 'offer_expired' });
+    }
+  );
+
   test('for an offer that another user has booked', async () => {
     const { ride } = await createBookedRide();
     const error = await requestRefusedBooking(await system.createRider(), {
@@ -113,8 +123,19 @@ describe('nothing is reserved or booked', () => {
     });
   });
 
+  test('with a malformed card id', async () => {
+    const rider = await system.createRider();
+    const error = await requestRefusedBooking(rider, await rider.getOffer(), {
+      paymentMethodId: 'card-1',
+    });
+    expect(error).toMatchObject({
+      status: 422,
+      code: 'payment_method_required',
+    });
+  });
+
   test.each([
-    { offerId: 'offer-1' },
+    { offerId: '' },
     { originAddress: '' },
     { originAddress: 'Markt\0' },
     { destAddress: 'Markt \ud800' },

@@ -64,9 +64,10 @@ test('each change arrives with a higher version', async () => {
 test('the capture arrives after the ride has ended', async () => {
   const { ride, stream } = await openRideStream();
   await system.sendRideEvent(ride.id, 'complete_dropoff');
-  await stream.waitForMessage(
-    message => message.ride?.payment.status === 'captured'
+  const message = await stream.waitForMessage(
+    ({ ride }) => ride?.payment.status === 'captured'
   );
+  expect(message.ride.state).toBe('completed');
 });
 
 describe('a position', () => {
@@ -122,9 +123,8 @@ describe('a position', () => {
     await system.dispatch.webhooks.sendPositions([
       { ...getPosition(ride.id), dropoffEta },
     ]);
-    await stream.waitForMessage(
-      message => message.ride?.poolingDelayMinutes === 2
-    );
+    const message = await stream.waitForMessage(({ type }) => type === 'ride');
+    expect(message.ride.poolingDelayMinutes).toBe(2);
   });
 
   test('is not sent before the assignment', async () => {
@@ -145,6 +145,12 @@ describe('a position', () => {
       rider.post(`/rides/${ride.id}/rating`).send({ stars: 5 })
     );
   });
+});
+
+test('a request without an upgrade gets an API error', async () => {
+  const { rider, ride } = await createBookedRide();
+  const { body } = await rider.get(`/rides/${ride.id}/stream`).expect(400);
+  expect(body.code).toBe('validation_failed');
 });
 
 describe('the upgrade is refused', () => {
@@ -220,7 +226,8 @@ describe('after the LISTEN connection is lost', () => {
     await terminateListener();
     await stream.waitForMessage(message => message.type === 'ride');
     await system.sendRideEvent(ride.id, 'confirm_boarding');
-    await stream.waitForMessage(message => message.ride?.state === 'on_board');
+    const message = await stream.waitForMessage(({ type }) => type === 'ride');
+    expect(message.ride.state).toBe('on_board');
   });
 
   test('a stream whose session ended meanwhile is closed', async () => {
