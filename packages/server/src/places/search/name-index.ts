@@ -1,4 +1,5 @@
 // An inverted index from the terms of names, keywords and context to documents.
+import { getElement } from '../../common/get-element.js';
 import { COSTS } from './costs.js';
 import { listSpellings, splitWords } from './normalize-text.js';
 import {
@@ -105,8 +106,13 @@ export class NameIndex<Document extends SearchDocument> {
   createCachedLookup(): FindSpan<Document> {
     const cache = new Map<string, SpanMatches<Document>>();
     return (words, maxEditCount) => {
-      const key = `${maxEditCount} ${words.join(' ')}`;
-      const span = cache.get(key) ?? this.findSpan(words, maxEditCount);
+      const texts = listSpellings(words).map(spelling => spelling.join(''));
+      // Passes that allow these texts no more edits than an earlier one share its result.
+      const editCount = Math.max(
+        ...texts.map(text => getEditLimits(text, maxEditCount).term)
+      );
+      const key = `${editCount} ${texts.join(' ')}`;
+      const span = cache.get(key) ?? this.findSpan(texts, editCount);
       cache.set(key, span);
       return span;
     };
@@ -130,13 +136,13 @@ export class NameIndex<Document extends SearchDocument> {
     }
   }
 
+  /** `texts` are the spellings of a span, the typed one first. */
   private findSpan(
-    words: string[],
+    texts: string[],
     maxEditCount: number
   ): SpanMatches<Document> {
-    const texts = listSpellings(words).map(spelling => spelling.join(''));
     return {
-      length: words.join('').length,
+      length: getElement(texts, 0).length,
       names: texts.flatMap(text => [
         ...this.wordRuns.findMatches(text, getEditLimits(text, maxEditCount)),
         ...(text.length < MIN_INFIX_LENGTH

@@ -48,6 +48,21 @@ function findOrAddChild<Value>(
   return node.firstChild;
 }
 
+/** Adds every term at or below `node` to `matches`, as a match of its beginning. */
+function collectCompletions<Value>(
+  node: TrieNode<Value>,
+  editCount: number,
+  matches: TermMatch<Value>[]
+): void {
+  if (node.term) {
+    const { text, values } = node.term;
+    matches.push({ text, values, editCount, isPrefix: true });
+  }
+  for (let child = node.firstChild; child; child = child.nextSibling) {
+    collectCompletions(child, editCount, matches);
+  }
+}
+
 export class TermDictionary<Value> {
   private readonly root = createNode<Value>(0, null);
 
@@ -90,8 +105,10 @@ export class TermDictionary<Value> {
           child.letter,
           node.letter
         );
-        if (Math.min(rowMinimum, childPrefixDistance) <= limits.term) {
+        if (rowMinimum <= limits.term) {
           visitNode(child, depth + 1, childPrefixDistance);
+        } else if (childPrefixDistance <= limits.term) {
+          collectCompletions(child, childPrefixDistance, matches);
         }
       }
     }

@@ -121,6 +121,9 @@ export class WordMatcher<Document extends SearchDocument> {
     const { words, tolerance } = this;
     for (let start = 0; start < words.length; start++) {
       const previousMatches = this.getMatches(start);
+      for (const [document, { spanCount }] of previousMatches) {
+        if (spanCount === MAX_SPAN_COUNT) previousMatches.delete(document);
+      }
       const getInitialMatch = this.matchLeadingWords(start);
       if (previousMatches.size === 0 && !getInitialMatch) continue;
       const getPreviousMatch = (document: Document) =>
@@ -168,9 +171,10 @@ export class WordMatcher<Document extends SearchDocument> {
     const contexts = new Set(
       terms.flatMap(term => (term.isPrefix ? [] : term.values))
     );
-    const fallbackMatch = this.tolerance.canIgnoreWords
-      ? ignoreWords(EMPTY_MATCH, wordCount)
-      : undefined;
+    const fallbackMatch =
+      this.tolerance.canIgnoreWords && wordCount < MAX_SPAN_COUNT
+        ? ignoreWords(EMPTY_MATCH, wordCount)
+        : undefined;
     if (contexts.size === 0 && !fallbackMatch) return null;
     return document =>
       document.context.some(context => contexts.has(context))
