@@ -1,4 +1,6 @@
 // A template tag that escapes every interpolated value except other templates.
+import { escapeHtml } from '../../src/common/escape-html.js';
+
 export class Markup {
   constructor(readonly source: string) {}
 }
@@ -12,10 +14,7 @@ function renderContent(content: Content): string {
   if (Array.isArray(content)) {
     return content.map(renderContent).join('');
   }
-  return String(content).replace(
-    /[&<>"']/g,
-    character => `&#${character.charCodeAt(0)};`
-  );
+  return escapeHtml(String(content));
 }
 
 function buildMarkup(

@@ -12,8 +12,6 @@ import { FakeProcessor } from './fake-processor.js';
 import { FaultInjector } from './fault-injector.js';
 import { createProcessorRoutes } from './processor-routes.js';
 
-export type StandIns = Awaited<ReturnType<typeof startStandIns>>;
-
 function createSecret(): string {
   return randomBytes(24).toString('base64');
 }

@@ -11,7 +11,7 @@ import type { SignInCodeRow } from '../database/schema/auth.js';
 import { JobQueue } from '../jobs/job-queue.js';
 import { MailService } from '../mail/mail.service.js';
 import { formatOperatorFooter } from '../mail/operator-footer.js';
-import { mapUser } from '../users/users.dto.js';
+import { toUser } from '../users/users.dto.js';
 import { UsersService } from '../users/users.service.js';
 import type { Session } from './auth.dto.js';
 import { SessionsService } from './sessions.service.js';
@@ -97,7 +97,7 @@ export class SignInService implements OnModuleInit {
         transaction,
         user.id
       );
-      return { token, user: mapUser(user) };
+      return { token, user: toUser(user) };
     });
   }
 

@@ -1,8 +1,8 @@
 // WGS 84 coordinates in request bodies and in `lat,lng` query parameters.
 import { z } from 'zod';
 
-export const latitudeSchema = z.number().min(-90).max(90);
-export const longitudeSchema = z.number().min(-180).max(180);
+const latitudeSchema = z.number().min(-90).max(90);
+const longitudeSchema = z.number().min(-180).max(180);
 
 export const coordinateSchema = z.object({
   lat: latitudeSchema,

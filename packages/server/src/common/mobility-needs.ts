@@ -3,8 +3,6 @@ import { z } from 'zod';
 
 export const walkingSpeedSchema = z.enum(['normal', 'slow']);
 
-export type WalkingSpeed = z.infer<typeof walkingSpeedSchema>;
-
 export const MAX_CHILD_SEAT_COUNT = 2;
 
 export const mobilityNeedsSchema = z

@@ -4,9 +4,6 @@ import type { AppConfig } from './app-config.js';
 
 export type Environment = Record<string, string | undefined>;
 
-/** Its message names each invalid variable and never contains a value. */
-export class ConfigError extends Error {}
-
 const MAX_TIMER_MS = 2 ** 31 - 1;
 
 const positiveIntegerSchema = z.coerce.number().int().min(1).max(MAX_TIMER_MS);
@@ -61,6 +58,7 @@ const environmentSchema = databaseEnvironmentSchema.extend({
   RECONCILIATION_INTERVAL_MS: positiveIntegerSchema.default(5000),
 });
 
+/** Its error names each invalid variable and never contains a value. */
 function parseEnvironment<Output>(
   schema: z.ZodType<Output>,
   environment: Environment
@@ -78,7 +76,7 @@ function parseEnvironment<Output>(
     const lines = result.error.issues.map(
       issue => `  ${String(issue.path[0])}: ${issue.message}`
     );
-    throw new ConfigError(['Invalid configuration:', ...lines].join('\n'));
+    throw new Error(['Invalid configuration:', ...lines].join('\n'));
   }
   return result.data;
 }

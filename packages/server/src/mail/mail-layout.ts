@@ -1,4 +1,5 @@
 // The one layout of all e-mails, as plain text and as HTML.
+import { escapeHtml } from '../common/escape-html.js';
 import type { Language } from '../common/language.js';
 
 export interface MailRow {
@@ -37,10 +38,6 @@ const STYLES = {
   note: 'margin:8px 0 0;color:#6A6A6A;font-size:14px',
   footer: 'margin:20px 0 0;color:#6A6A6A;font-size:12px;text-align:center',
 };
-
-function escapeHtml(text: string): string {
-  return text.replace(/[&<>"']/g, character => `&#${character.charCodeAt(0)};`);
-}
 
 function renderElement(tag: string, style: string, text: string): string {
   return `<${tag} style="${style}">${escapeHtml(text)}</${tag}>`;

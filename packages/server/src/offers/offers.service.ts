@@ -9,6 +9,7 @@ import type { OfferRow } from '../database/schema/offers.js';
 import { DispatchClient } from '../dispatch-client/dispatch-client.service.js';
 import type { CandidateStop } from '../dispatch-client/dispatch-contract.js';
 import { JobQueue } from '../jobs/job-queue.js';
+import type { StopCandidate } from '../routing/routing.service.js';
 import {
   EXPIRED_OFFER_RETENTION_MS,
   isOfferExpired,
@@ -17,10 +18,7 @@ import {
 } from './offer-rules.js';
 import { type Offer, type OfferQuery, toOffer } from './offers.dto.js';
 import { OffersRepository, type TripEnds } from './offers.repository.js';
-import {
-  type StopCandidate,
-  TripPlannerService,
-} from './trip-planner.service.js';
+import { TripPlannerService } from './trip-planner.service.js';
 
 export const PURGE_OFFERS_TASK = 'purge_offers';
 

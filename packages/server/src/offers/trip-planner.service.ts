@@ -10,15 +10,12 @@ import {
   type MobilityNeeds,
   normalizeMobilityNeeds,
 } from '../common/mobility-needs.js';
-import type { VirtualStop, WalkingRoute } from '../routing/routing.dto.js';
-import { RoutingService } from '../routing/routing.service.js';
+import {
+  RoutingService,
+  type StopCandidate,
+} from '../routing/routing.service.js';
 import { isTripTooShort, MIN_TRIP_DISTANCE_M } from './offer-rules.js';
 import type { OfferQuery } from './offers.dto.js';
-
-export interface StopCandidate {
-  stop: VirtualStop;
-  route: WalkingRoute;
-}
 
 export interface TripPlan {
   origin: Coordinate;

@@ -4,7 +4,7 @@ import { z } from 'zod';
 import { createLineSchema } from '../common/text.js';
 
 /** Any other reason counts as `card_declined`. */
-export const declineReasonSchema = z
+const declineReasonSchema = z
   .enum(['insufficient_funds', 'card_expired', 'card_declined', 'invalid_card'])
   .catch('card_declined');
 

@@ -44,7 +44,7 @@ const KIND_BY_LABEL = new Map<string, SavedPlace['kind']>([
   ['arbeit', 'work'],
 ]);
 
-export function mapSavedPlace(row: SavedPlaceRow): SavedPlace {
+export function toSavedPlace(row: SavedPlaceRow): SavedPlace {
   const { id, userId, label, address, lat, lng } = row;
   const kind =
     KIND_BY_LABEL.get(label.toLowerCase().replaceAll(' ', '')) ?? 'other';

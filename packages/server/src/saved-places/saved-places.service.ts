@@ -4,10 +4,10 @@ import { ApiException } from '../common/api-exception.js';
 import { Database, type Transaction } from '../database/database.js';
 import { UsersService } from '../users/users.service.js';
 import {
-  mapSavedPlace,
   type SavedPlace,
   type SavedPlaceInput,
   type SavedPlaceUpdate,
+  toSavedPlace,
 } from './saved-places.dto.js';
 import { SavedPlacesRepository } from './saved-places.repository.js';
 
@@ -27,7 +27,7 @@ export class SavedPlacesService {
 
   async listPlaces(userId: string): Promise<SavedPlace[]> {
     const rows = await this.repository.listByUser(this.database, userId);
-    return rows.map(mapSavedPlace);
+    return rows.map(toSavedPlace);
   }
 
   createPlace(userId: string, input: SavedPlaceInput): Promise<SavedPlace> {
@@ -40,7 +40,7 @@ export class SavedPlacesService {
           `A user can save at most ${MAX_SAVED_PLACE_COUNT} places`
         );
       }
-      return mapSavedPlace(
+      return toSavedPlace(
         await this.repository.insertPlace(transaction, userId, input)
       );
     });
@@ -60,7 +60,7 @@ export class SavedPlacesService {
     if (!row) {
       throw createNotFoundException(placeId);
     }
-    return mapSavedPlace(row);
+    return toSavedPlace(row);
   }
 
   async deletePlace(userId: string, placeId: string): Promise<void> {

@@ -41,7 +41,7 @@ export type UserUpdate = z.infer<typeof userUpdateSchema>;
 /** A user who has not deleted the account. */
 export type ActiveUser = UserRow & { email: string };
 
-export function mapUser(user: ActiveUser): User {
+export function toUser(user: ActiveUser): User {
   return {
     id: user.id,
     email: user.email,

@@ -21,7 +21,7 @@ import type { UserRow } from '../database/schema/users.js';
 import { normalizePhoneNumber } from './phone-number.js';
 import {
   type ActiveUser,
-  mapUser,
+  toUser,
   type User,
   type UserUpdate,
 } from './users.dto.js';
@@ -83,7 +83,7 @@ export class UsersService {
   }
 
   async getProfile(userId: string): Promise<User> {
-    return mapUser(
+    return toUser(
       requireActiveUser(await this.findUser(this.database, userId))
     );
   }
@@ -111,7 +111,7 @@ export class UsersService {
           }),
         }
       );
-      return mapUser(requireActiveUser(updatedUser));
+      return toUser(requireActiveUser(updatedUser));
     });
   }
 

@@ -32,8 +32,6 @@ export type RideState = (typeof RIDE_STATES)[number];
 
 export const CANCEL_REASONS = ['rider', 'operator', 'booking_failed'] as const;
 
-export type CancelReason = (typeof CANCEL_REASONS)[number];
-
 export const RIDE_EVENT_TYPES = [
   'booked',
   'vehicle_assigned',

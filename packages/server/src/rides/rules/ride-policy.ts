@@ -18,7 +18,7 @@ export function isActiveState(state: RideState): boolean {
   );
 }
 
-export function isTerminalState(state: RideState): boolean {
+function isTerminalState(state: RideState): boolean {
   return state === 'completed' || state === 'cancelled' || state === 'no_show';
 }
 
