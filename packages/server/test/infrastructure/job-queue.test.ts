@@ -71,5 +71,6 @@ test('the worker restarts after the database was lost during a job', async () =>
 
   await queue.enqueue(database, TASK_NAME, { id: '5' });
 
-  await waitUntil(() => handleJob.mock.calls.some(([{ id }]) => id === '5'));
+  await waitUntil(() => handleJob.mock.calls.length > 1);
+  expect(handleJob).toHaveBeenLastCalledWith({ id: '5' });
 });

@@ -136,5 +136,6 @@ test('a confirmation that the mail server refuses is sent later', async () => {
   await system.queryRows(
     'select graphile_worker.reschedule_jobs(array(select id from graphile_worker.jobs), run_at := now())'
   );
-  await system.waitForMail(rider.email, /booked/);
+  const mail = await system.waitForMail(rider.email, /booked/);
+  expect(mail.text).toContain(system.trip.destAddress);
 });

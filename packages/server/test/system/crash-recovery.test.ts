@@ -1,6 +1,6 @@
 // A server is killed with SIGKILL while three riders are at three critical
 // points. They share one crash, because recovery takes 30 s of real time.
-import { beforeAll, describe, expect, test, vi } from 'vitest';
+import { afterAll, beforeAll, describe, expect, test, vi } from 'vitest';
 import {
   expectNoOrphans,
   expectSettledInvariants,
@@ -38,6 +38,9 @@ async function waitForSettledRide(rider) {
   return ride;
 }
 
+// Also after a failed setup, so that no server process is left running.
+afterAll(() => system?.stop());
+
 beforeAll(async () => {
   // No call may time out before the kill.
   system = await startProductionSystem({
@@ -57,7 +60,6 @@ beforeAll(async () => {
   for (const name of Object.keys(riders)) {
     riders[name] = riders[name].switchServer(restartedServer.url);
   }
-  return () => system.stop();
 }, SETUP_TIMEOUT_MS);
 
 describe('after a restart', { timeout: RECOVERY_TIMEOUT_MS + 10_000 }, () => {

@@ -1,10 +1,13 @@
 // Two production servers on one database. Webhooks go to the second one.
-import { beforeAll, beforeEach, expect, test, vi } from 'vitest';
+import { afterAll, beforeAll, beforeEach, expect, test, vi } from 'vitest';
 import { expectSettledInvariants } from '../support/invariants.js';
 import { startProductionSystem } from '../support/production-system.js';
 import { queryDatabase } from '../support/test-database.js';
 
 let system, firstServer, secondServer, rider;
+
+// Also after a failed setup, so that no server process is left running.
+afterAll(() => system?.stop());
 
 beforeAll(async () => {
   system = await startProductionSystem();
@@ -13,7 +16,6 @@ beforeAll(async () => {
     system.startServer(),
   ]);
   system.dispatch.webhooks.serverUrl = secondServer.url;
-  return () => system.stop();
 });
 
 beforeEach(async () => {
