@@ -2,28 +2,18 @@
 
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import { useTranslation } from 'react-i18next';
-import { Linking } from 'react-native';
 
+import { useRequestLocation } from '../../hooks/booking/useRiderLocation';
 import { useAppStore } from '../../hooks/useAppContext';
 import { ListRow } from '../ListRow';
 
 export function LocationPromptRow() {
   const { t } = useTranslation();
   const permission = useAppStore('location', state => state.permission);
-  const requestPermission = useAppStore(
-    'location',
-    state => state.requestPermission
-  );
+  const requestLocation = useRequestLocation();
 
   if (permission === 'granted') {
     return null;
-  }
-
-  async function handlePress() {
-    // After a refusal the system no longer prompts; only its settings can help.
-    if ((await requestPermission()) === 'denied' && permission === 'denied') {
-      await Linking.openSettings();
-    }
   }
 
   return (
@@ -33,7 +23,7 @@ export function LocationPromptRow() {
       title={t('ride.location.title')}
       subtitle={t(`ride.location.${permission}`)}
       hasChevron
-      onPress={handlePress}
+      onPress={requestLocation}
     />
   );
 }

@@ -13,8 +13,8 @@ import { useCloseRide } from '../../hooks/ride/useCloseRide';
 import { useRatingStatus } from '../../hooks/ride/useRatingStatus';
 import { useRepeatTrip } from '../../hooks/trips/useRepeatTrip';
 import { useIsOnline } from '../../hooks/useAppContext';
-import { useArea } from '../../hooks/useArea';
 import { useCallSupport } from '../../hooks/useCallSupport';
+import { useSupportPhone } from '../../hooks/useSupportPhone';
 import type { Ride } from '../../services/types';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
@@ -41,7 +41,7 @@ export function RideActions({ ride }: RideActionsProps) {
 
 function ActiveRideActions({ ride }: RideActionsProps) {
   const { t } = useTranslation();
-  const { phone } = useArea().operator;
+  const phone = useSupportPhone();
   const isOnline = useIsOnline();
   const callSupport = useCallSupport();
   const { width } = useWindowDimensions();

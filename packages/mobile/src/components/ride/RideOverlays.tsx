@@ -61,6 +61,8 @@ function PickupOverlays({ ride, walk }: RideOverlaysProps) {
           placement={isWalkFromSouth ? 'above' : 'below'}
         />
       )}
+      {/* Stays under the marker, which glides behind its remaining route. */}
+      <RouteLine kind="fadedRide" polyline={ride.remainingPolyline ?? ''} />
       <RiderMarker />
       <LiveVehicle ride={ride} />
     </>

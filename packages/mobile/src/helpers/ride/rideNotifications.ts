@@ -32,7 +32,17 @@ export function isEventCurrent(
   );
 }
 
+/** True after a step that has no notification of its own, such as boarding. */
+export function isNotificationOutdated({ events }: Ride): boolean {
+  const event = events.at(-1);
+  return event?.shouldNotify === false && event.type !== 'dropoff_eta_changed';
+}
+
 /** A ride's notifications share an id, so that only the latest one shows. */
+export function getNotificationId(ride: Ride): string {
+  return `ride-${ride.id}`;
+}
+
 export function buildEventNotification(
   { ride, event }: PushMessage,
   t: TFunction,
@@ -44,7 +54,7 @@ export function buildEventNotification(
     change: formatMinutesChange(event.delayMinutes ?? 0, formatter),
   };
   return {
-    id: `ride-${ride.id}`,
+    id: getNotificationId(ride),
     rideId: ride.id,
     title: t(`ride.notifications.${event.type}.title`, values),
     body: t(`ride.notifications.${event.type}.body`, values),

@@ -46,9 +46,11 @@ export function getPlannedWalk(ride: Ride): Walk {
     : { route: ride.walkToStop, target: ride.pickupStop };
 }
 
+/** `hadArrived` widens the arrival zone, so that GPS noise cannot undo it. */
 export function getWalkProgress(
   { route, target }: Walk,
-  position: Coordinate | null
+  position: Coordinate | null,
+  hadArrived = false
 ): WalkProgress {
   const match = position && matchToRoute(route, position);
   if (!match || match.distanceToRouteM > MAX_TRACKING_DISTANCE_M) {
@@ -66,7 +68,9 @@ export function getWalkProgress(
 
   const { walkedM, distanceToRouteM, remainingPolyline } = match;
   const isOffRoute = distanceToRouteM > OFF_ROUTE_DISTANCE_M;
-  const hasArrived = getDistanceM(position, target) <= ARRIVAL_DISTANCE_M;
+  const hasArrived =
+    getDistanceM(position, target) <=
+    (hadArrived ? OFF_ROUTE_DISTANCE_M : ARRIVAL_DISTANCE_M);
   const lengthM = Math.max(route.distanceM, 1);
   const remainingM =
     Math.max(lengthM - walkedM, 0) + (isOffRoute ? distanceToRouteM : 0);

@@ -104,6 +104,15 @@ describe('events', () => {
     expect(listDisplayedTitles(platform)).toEqual([]);
   });
 
+  test('boarding removes "Your shuttle is here"', async () => {
+    const { backend, platform } = await renderWithGateway({
+      ride: createArrivedRide(),
+    });
+    expect(platform.notifications.displayed).toHaveLength(1);
+    await applyChange(() => backend.updateRide(createOnBoardRide()));
+    expect(platform.notifications.displayed).toEqual([]);
+  });
+
   test('a tap opens the ride', async () => {
     const { platform } = await renderWithGateway({ ride: createArrivedRide() });
     const [{ id }] = platform.notifications.displayed;

@@ -7,13 +7,16 @@ import { useTranslation } from 'react-i18next';
 
 import {
   buildEventNotification,
+  getNotificationId,
   isEventCurrent,
+  isNotificationOutdated,
 } from '../../helpers/ride/rideNotifications';
+import type { Ride } from '../../services/types';
 import { useAppContext } from '../useAppContext';
 import { useFormatter } from '../useFormatter';
 import { usePushGateway } from './usePushGateway';
 
-export function useRideNotifications() {
+export function useRideNotifications(currentRide: Ride | undefined) {
   const { t } = useTranslation();
   const { platform, stores } = useAppContext();
   const navigation = useNavigation();
@@ -36,6 +39,14 @@ export function useRideNotifications() {
     () => platform.notifications.onPress(openRide),
     [platform, openRide]
   );
+
+  useEffect(() => {
+    if (currentRide && isNotificationOutdated(currentRide)) {
+      platform.notifications
+        .cancel(getNotificationId(currentRide))
+        .catch(error => platform.crashReporter.reportError(error));
+    }
+  }, [platform, currentRide]);
 
   useEffect(
     () =>

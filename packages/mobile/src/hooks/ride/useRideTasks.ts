@@ -16,7 +16,7 @@ export function useRideTasks() {
   useCurrentRideExpiry();
   useRideStream();
   useRideAnnouncements(ride);
-  useRideNotifications();
+  useRideNotifications(ride);
   const canNotify = useNotificationPrompt(ride);
   useLeaveReminder(canNotify ? ride : undefined);
   useRatingDelivery();

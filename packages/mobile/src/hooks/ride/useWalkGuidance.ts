@@ -57,7 +57,11 @@ export function useWalkGuidance(ride: Ride): WalkGuidance {
 
   const route = detourRoute ?? detour?.previousRoute ?? plannedRoute;
   const walk = { route, target };
-  const progress = getWalkProgress(walk, position);
+  const [hadArrived, setHadArrived] = useState(false);
+  const progress = getWalkProgress(walk, position, hadArrived);
+  if (hadArrived !== (progress.status === 'arrived')) {
+    setHadArrived(!hadArrived);
+  }
 
   if (position && isOnline && progress.status === 'offRoute') {
     const hasMovedOn =

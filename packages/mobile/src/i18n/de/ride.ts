@@ -5,7 +5,7 @@ import type { ride as english } from '../en/ride';
 export const ride: typeof english = {
   status: {
     walk: '{{minutes}} Fußweg',
-    walkDetail: 'bis {{stop}} · {{distance}}',
+    walkDetail: '{{distance}} bis {{stop}}',
     atStop: 'Am Haltepunkt',
     waitAt: 'Einstieg: {{stop}}',
     untilPickup: 'bis Abholung',
@@ -21,7 +21,7 @@ export const ride: typeof english = {
     dropoffAbout: 'Ausstieg gegen {{time}}',
     dropoffDetail: '{{time}} Uhr · {{stop}}',
     almostThere: 'Fast am Ziel',
-    finalWalkDetail: '{{minutes}} Fußweg bis {{destination}} · {{distance}}',
+    finalWalkDetail: '{{minutes}} Fußweg · {{distance}} bis {{destination}}',
     atDestination: 'Sie sind am Ziel',
     onTime: 'Pünktlich',
     positionDelayed: 'Position verzögert',

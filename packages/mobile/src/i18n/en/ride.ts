@@ -3,7 +3,7 @@
 export const ride = {
   status: {
     walk: 'Walk {{minutes}}',
-    walkDetail: 'to {{stop}} · {{distance}}',
+    walkDetail: '{{distance}} to {{stop}}',
     atStop: 'You’re at your stop',
     waitAt: 'Wait at {{stop}}',
     untilPickup: 'until pickup',
@@ -19,7 +19,7 @@ export const ride = {
     dropoffAbout: 'Drop-off about {{time}}',
     dropoffDetail: '{{time}} at {{stop}}',
     almostThere: 'Almost there',
-    finalWalkDetail: 'Walk {{minutes}} to {{destination}} · {{distance}}',
+    finalWalkDetail: 'Walk {{minutes}} · {{distance}} to {{destination}}',
     atDestination: 'You have arrived',
     onTime: 'On time',
     positionDelayed: 'Position delayed',

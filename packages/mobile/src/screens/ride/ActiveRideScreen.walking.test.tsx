@@ -36,7 +36,7 @@ test('the remaining distance and minutes follow the position', async () => {
     getPointOnWalk(walkToStop, walkToStop.distanceM - 50)
   );
   expect(screen.getByRole('heading', { name: 'Walk 1 min' })).toBeOnTheScreen();
-  expect(screen.getByText(`to ${pickupStop.name} · 50 m`)).toBeOnTheScreen();
+  expect(screen.getByText(`50 m to ${pickupStop.name}`)).toBeOnTheScreen();
 });
 
 test('the next step follows the position', async () => {
@@ -55,6 +55,15 @@ test('the next step follows the position', async () => {
 test('reaching the stop ends the guidance', async () => {
   const { platform } = await renderRideScreen(createBookedRide());
   await moveRider(platform, pickupStop);
+  expect(
+    screen.getByRole('heading', { name: 'You’re at your stop' })
+  ).toBeOnTheScreen();
+});
+
+test('GPS noise at the stop does not restart the guidance', async () => {
+  const { platform } = await renderRideScreen(createBookedRide());
+  await moveRider(platform, pickupStop);
+  await moveRider(platform, { ...pickupStop, lat: pickupStop.lat + 0.0002 });
   expect(
     screen.getByRole('heading', { name: 'You’re at your stop' })
   ).toBeOnTheScreen();

@@ -15,7 +15,7 @@ const FLEET: FleetVehicle[] = [
   {
     id: 'vehicle-1',
     plate: 'AUB-OR 214E',
-    descriptions: { de: 'Weißer Mercedes eVito', en: 'White Mercedes eVito' },
+    descriptions: { de: 'Blauer Mercedes eVito', en: 'Blue Mercedes eVito' },
     hasWheelchairAccess: false,
     childSeatCount: 1,
   },
@@ -30,8 +30,8 @@ const FLEET: FleetVehicle[] = [
     id: 'vehicle-3',
     plate: 'AUB-OR 451',
     descriptions: {
-      de: 'Weißer Sprinter mit Rampe',
-      en: 'White Sprinter with ramp',
+      de: 'Blauer Sprinter mit Rampe',
+      en: 'Blue Sprinter with ramp',
     },
     hasWheelchairAccess: true,
     childSeatCount: 1,
