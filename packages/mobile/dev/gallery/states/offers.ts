@@ -47,7 +47,7 @@ const offersStates: GalleryState[] = [
     id: 'passengers',
     title: 'Two passengers, later offer',
     async interact({ t, backend, pressButton, pressRole, waitForText }) {
-      await waitForText(t('booking.offers.validFor', { countdown: '' }));
+      await waitForText(/3[.,]50/);
       backend.data.offers = createOffers({ fareCents: 2 * FARE_CENTS });
       await pressButton(
         t('common.increase', { label: t('booking.offers.passengers') })
@@ -65,8 +65,7 @@ const offersStates: GalleryState[] = [
           ? createOffers()
           : createOffers({ expiresAt: getTimeIn(-1) })
       ),
-    interact: ({ t, waitForText }) =>
-      waitForText(t('booking.offers.expiredTitle')),
+    interact: ({ t, waitForText }) => waitForText(t('booking.offers.expired')),
   },
   {
     id: 'needs',

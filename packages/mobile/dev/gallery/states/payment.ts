@@ -12,7 +12,9 @@ const cardRoutes: GalleryState['routes'] = [
 
 async function pressPay({ t, pressButton, waitForText }: Interaction) {
   await waitForText(t('payment.change'));
-  await pressButton(t('payment.pay'));
+  await pressButton(
+    new RegExp(`${t('payment.pay')}|${t('payment.payHyphenated')}`)
+  );
 }
 
 function createRefusalState(
@@ -43,6 +45,15 @@ export const states: GalleryState[] = [
     title: 'Default card',
     isMain: true,
     routes: PAYMENT_ROUTES,
+  },
+  {
+    id: 'payment-order-button',
+    title: 'Scrolled to the order button',
+    routes: PAYMENT_ROUTES,
+    async interact({ t, waitForText, scrollToText }) {
+      await waitForText(t('payment.change'));
+      await scrollToText(t('common.passengerCount', { count: 1 }));
+    },
   },
   {
     id: 'payment-no-card',

@@ -2,7 +2,7 @@
 
 import { useFormikContext } from 'formik';
 import CreditCard from 'lucide-react-native/icons/credit-card';
-import { useRef } from 'react';
+import { useEffect, useEffectEvent, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View, type TextInput } from 'react-native';
 
@@ -14,28 +14,48 @@ import {
   MAX_HOLDER_NAME_LENGTH,
   type CardFormValues,
 } from '../../helpers/booking/cardForm';
+import { useIsNarrow } from '../../hooks/booking/useIsNarrow';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
-import { spacing } from '../../theme';
+import { spacing, useTheme } from '../../theme';
+import { AppText } from '../AppText';
 import { FormField } from '../FormField';
 
 const MAX_CVC_LENGTH = 4;
 
 export function CardFields() {
   const { t } = useTranslation();
-  const { values, submitForm } = useFormikContext<CardFormValues>();
+  const { values, errors, submitCount, isSubmitting, submitForm } =
+    useFormikContext<CardFormValues>();
   const isLargeText = useIsLargeText();
+  const isNarrow = useIsNarrow();
+  const numberInput = useRef<TextInput>(null);
   const expiryInput = useRef<TextInput>(null);
   const cvcInput = useRef<TextInput>(null);
   const holderNameInput = useRef<TextInput>(null);
-  const brand = detectCardType(values.cardNumber)?.niceType;
+
+  // Focus scrolls to the error, which may be off screen.
+  const focusFirstInvalidField = useEffectEvent(() => {
+    const invalidInputs = [
+      errors.cardNumber && numberInput,
+      errors.expiry && expiryInput,
+      errors.cvc && cvcInput,
+      errors.holderName && holderNameInput,
+    ].filter(input => typeof input === 'object');
+    invalidInputs[0]?.current?.focus();
+  });
+  useEffect(() => {
+    if (submitCount > 0 && !isSubmitting) {
+      focusFirstInvalidField();
+    }
+  }, [submitCount, isSubmitting]);
 
   return (
     <>
       <FormField
+        ref={numberInput}
         name="cardNumber"
         label={t('payment.card.number')}
-        icon={isLargeText ? undefined : CreditCard}
-        hint={brand}
+        accessory={!isNarrow && <CardBrand cardNumber={values.cardNumber} />}
         formatText={formatCardNumber}
         inputMode="numeric"
         autoComplete="cc-number"
@@ -92,7 +112,33 @@ export function CardFields() {
   );
 }
 
+type CardBrandProps = {
+  cardNumber: string;
+};
+
+function CardBrand({ cardNumber }: CardBrandProps) {
+  const { colors } = useTheme();
+  const brand = detectCardType(cardNumber)?.niceType;
+  return (
+    <View style={styles.brand}>
+      {brand ? (
+        <AppText
+          variant="captionStrong"
+          color="accent"
+          align="right"
+          maxFontSizeMultiplier={1}
+        >
+          {brand}
+        </AppText>
+      ) : (
+        <CreditCard size={20} color={colors.secondaryText} />
+      )}
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
+  brand: { maxWidth: 84, paddingRight: spacing.s },
   pair: { gap: spacing.l },
   row: { flexDirection: 'row', gap: spacing.m },
   column: { flex: 1 },

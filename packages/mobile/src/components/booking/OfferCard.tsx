@@ -1,7 +1,7 @@
 // One offer. The selected card expands to show the whole itinerary.
 
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Animated, { FadeIn, LinearTransition } from 'react-native-reanimated';
 
 import {
@@ -9,6 +9,7 @@ import {
   getFinalArrival,
 } from '../../helpers/booking/itinerary';
 import { getMinutesBetween } from '../../helpers/time';
+import { useIsNarrow } from '../../hooks/booking/useIsNarrow';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useServerTime } from '../../hooks/useServerTime';
 import type { Offer } from '../../services/types';
@@ -22,8 +23,6 @@ import { describeTimelineItem, Timeline } from '../Timeline';
 import { Touchable } from '../Touchable';
 
 const CLOCK_INTERVAL_MS = 10_000;
-/** In points at normal text size; a narrower screen leaves out the drawing. */
-const MIN_ILLUSTRATED_WIDTH = 350;
 
 type OfferCardProps = {
   offer: Offer;
@@ -40,7 +39,7 @@ export function OfferCard({
 }: OfferCardProps) {
   const { t } = useTranslation();
   const formatter = useFormatter();
-  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = useIsNarrow();
   const now = useServerTime(CLOCK_INTERVAL_MS);
 
   const minutes = getMinutesBetween(now, offer.pickupFrom);
@@ -79,9 +78,7 @@ export function OfferCard({
       >
         <Card aria-hidden isSelected={isSelected} style={styles.card}>
           <View style={styles.summary}>
-            {width / fontScale >= MIN_ILLUSTRATED_WIDTH && (
-              <Shuttle width={56} />
-            )}
+            {!isNarrow && <Shuttle width={56} />}
             <View style={styles.text}>
               <SplitRow
                 value={

@@ -61,6 +61,7 @@ export function OrderFooter({
     );
   }
 
+  const payLabel = isLargeText ? t('payment.payHyphenated') : t('payment.pay');
   const fare = formatMoney(offer.fareCents);
   const total = t('payment.total', {
     passengers: t('common.passengerCount', { count: offer.passengers }),
@@ -87,7 +88,7 @@ export function OrderFooter({
       ) : (
         <Button
           icon={isLargeText ? undefined : Lock}
-          label={isPaying ? t('payment.paying') : t('payment.pay')}
+          label={isPaying ? t('payment.paying') : payLabel}
           isLoading={isPaying}
           isDisabled={!isPaying && (!onPay || !isOnline)}
           onPress={() => onPay?.()}

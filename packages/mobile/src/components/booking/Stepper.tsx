@@ -79,12 +79,15 @@ export function Stepper({
   );
 }
 
-const useStyles = createStylesHook(({ colors }) => ({
+const useStyles = createStylesHook(({ colors, colorScheme }) => ({
   stepper: {
     flexDirection: 'row',
     alignItems: 'center',
     borderRadius: radius.round,
     backgroundColor: colors.secondaryBackground,
+    // In the dark theme, a card has the same background.
+    boxShadow:
+      colorScheme === 'dark' ? `inset 0 0 0 1px ${colors.border}` : undefined,
   },
   value: { minWidth: 15, fontVariant: ['tabular-nums'] },
 }));

@@ -4,11 +4,12 @@ import { useNavigation } from '@react-navigation/native';
 import CreditCard from 'lucide-react-native/icons/credit-card';
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { formatCardExpiry, formatCardName } from '../../helpers/cards';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
 import type { PaymentMethod } from '../../services/types';
+import { spacing } from '../../theme';
 import { Button } from '../Button';
 import { DialogSheet } from '../DialogSheet';
 import { LinkButton } from '../LinkButton';
@@ -82,7 +83,7 @@ export function TripCardPicker({
   return (
     <>
       <ListGroup>
-        <View>
+        <View style={styles.selectedCard}>
           <ListRow
             {...describeCard(selectedCard)}
             action={!isLargeText && changeButton}
@@ -115,3 +116,7 @@ export function TripCardPicker({
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  selectedCard: { paddingVertical: spacing.xs },
+});

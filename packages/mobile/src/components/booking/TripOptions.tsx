@@ -58,7 +58,9 @@ export function TripOptions() {
         title={t('booking.needs.title')}
         onClose={() => setEditedNeeds(null)}
       >
-        <AppText color="secondaryText">{t('booking.needs.tripIntro')}</AppText>
+        <AppText color="secondaryText" style={styles.intro}>
+          {t('booking.needs.tripIntro')}
+        </AppText>
         <MobilityNeedsFields
           needs={editedNeeds ?? mobilityNeeds}
           onChange={setEditedNeeds}
@@ -70,5 +72,6 @@ export function TripOptions() {
 }
 
 const styles = StyleSheet.create({
+  intro: { marginTop: -spacing.m, marginBottom: spacing.xs },
   options: { flexDirection: 'row', alignItems: 'center', gap: spacing.s },
 });

@@ -7,9 +7,10 @@ import type {
   TripEnd,
   TripEndRole,
 } from '../../stores/tripDraftStore';
-import { getDistanceM, isInsideArea } from '../geometry';
+import { getAreaVertices, getDistanceM, isInsideArea } from '../geometry';
 
 export const MIN_TRIP_DISTANCE_M = 200;
+const SURROUNDINGS_WIDTH_M = 2000;
 
 export interface TripProblem {
   kind: 'outside' | 'tooShort' | 'noStop';
@@ -36,6 +37,19 @@ export function getEndCoordinates(
     origin: origin === 'currentLocation' ? position : origin,
     destination: destination === 'currentLocation' ? position : destination,
   };
+}
+
+/** Whether a map can show `coordinate` together with the area's outline. */
+export function isInOrNearArea(
+  coordinate: Coordinate,
+  area: ServiceArea
+): boolean {
+  return (
+    isInsideArea(coordinate, area) ||
+    getAreaVertices(area).some(
+      vertex => getDistanceM(vertex, coordinate) < SURROUNDINGS_WIDTH_M
+    )
+  );
 }
 
 /** Answers at once and offline; the server repeats these checks for offers. */

@@ -52,6 +52,7 @@ export function useHomeTrip() {
     isUntouched,
     isReady: Boolean(names.origin && names.destination && !problem),
     usesLocation: [draft.origin, draft.destination].includes('currentLocation'),
+    endCoordinates: Object.values(coordinates).filter(end => end !== null),
     /** The ends that are places; the current location has the blue dot. */
     places: getEndCoordinates(draft, null),
     clearTrip: draft.resetDraft,

@@ -91,10 +91,10 @@ export const booking: typeof english = {
       'Geben Sie Straße und Hausnummer, eine Haltestelle oder einen Ort ein.',
   },
   pin: {
-    hint: 'Karte unter die Nadel schieben',
+    hint: 'Karte bewegen, um zu wählen',
     resolving: 'Adresse wird gesucht …',
     unknownAddress: 'Die Adresse ließ sich nicht ermitteln.',
-    outside: 'Setzen Sie die Nadel in das blau umrandete Gebiet.',
+    outside: 'Bitte innerhalb der blauen Linie wählen.',
     confirm: {
       origin: 'Start übernehmen',
       destination: 'Ziel übernehmen',
@@ -103,7 +103,7 @@ export const booking: typeof english = {
   },
   offers: {
     title: 'Angebote',
-    validFor: 'Gültig: {{countdown}}',
+    validFor: 'Noch {{countdown}} gültig',
     searching: 'Suche läuft …',
     locating: 'Ortung läuft …',
     passengers: 'Personen',
@@ -113,8 +113,7 @@ export const booking: typeof english = {
     summary: 'An {{time}} · {{duration}} zu Fuß',
     count_one: '{{count}} Angebot gefunden',
     count_other: '{{count}} Angebote gefunden',
-    expiredTitle: 'Ihr Angebot ist abgelaufen',
-    expired: 'Diese sind neu. Bitte Zeit und Preis prüfen.',
+    expired: 'Angebot abgelaufen. Diese sind neu.',
     noVehicleTitle: 'Gerade kein Fahrzeug frei',
     noVehicle:
       'Alle Shuttles sind unterwegs. Bitte versuchen Sie es in ein paar Minuten erneut.',
@@ -131,7 +130,7 @@ export const booking: typeof english = {
   },
   offline: {
     title: 'Buchen geht nur online',
-    message: 'Sie sind offline. Hilfe gibt es unter {{phone}}.',
+    message: 'Hilfe unter {{phone}}.',
   },
   needs: {
     title: 'Mobilitäts\u00adbedarf',
@@ -142,7 +141,7 @@ export const booking: typeof english = {
     vehicleSection: 'Im Shuttle',
     walkSection: 'Auf dem Fußweg',
     wheelchair: 'Rollstuhl\u00adplatz',
-    wheelchairHint: 'Ein Shuttle mit Rampe und Stellplatz',
+    wheelchairHint: 'Shuttle mit Rampe',
     childSeats: 'Kindersitze',
     childSeatsHint: 'Kinder zählen als Personen',
     childSeatCount_one: '{{count}} Kindersitz',
@@ -151,6 +150,6 @@ export const booking: typeof english = {
     stepFreeHint: 'Keine Treppen auf dem Weg',
     stepFreeImplied: 'Mit Rollstuhlplatz immer aktiv',
     slowWalking: 'Mehr Zeit zu Fuß',
-    slowWalkingHint: 'Wir planen ein ruhigeres Tempo ein',
+    slowWalkingHint: 'Für ein ruhigeres Tempo',
   },
 };

@@ -14,12 +14,13 @@ export const payment: typeof english = {
   noCardTitle: 'Noch keine Karte',
   noCard: 'Zum Buchen brauchen Sie eine Karte.',
   cancellationTerms_one:
-    'Kostenlos stornierbar innerhalb von {{count}} Minute oder solange Ihr Shuttle noch nicht unterwegs ist. Danach gilt der volle Fahrpreis.',
+    'Kostenlos stornierbar innerhalb von {{count}}\u00a0Minute oder solange Ihr Shuttle noch nicht unterwegs ist. Danach gilt der volle Fahrpreis.',
   cancellationTerms_other:
-    'Kostenlos stornierbar innerhalb von {{count}} Minuten oder solange Ihr Shuttle noch nicht unterwegs ist. Danach gilt der volle Fahrpreis.',
+    'Kostenlos stornierbar innerhalb von {{count}}\u00a0Minuten oder solange Ihr Shuttle noch nicht unterwegs ist. Danach gilt der volle Fahrpreis.',
   total: 'Gesamt · {{passengers}}',
   totalDetail: 'Inkl. {{percent}} MwSt. Fällig nach der Fahrt.',
   pay: 'Zahlungspflichtig buchen',
+  payHyphenated: 'Zahlungs\u00adpflichtig buchen',
   paying: 'Fahrt wird gebucht …',
   checking: {
     title: 'Buchung wird geprüft',
@@ -61,7 +62,7 @@ export const payment: typeof english = {
       'Mehr Karten lassen sich nicht speichern. Bitte entfernen Sie zuerst eine.',
     errors: {
       numberMissing: 'Bitte geben Sie die Kartennummer ein.',
-      numberInvalid: 'Diese Kartennummer stimmt nicht. Bitte prüfen Sie sie.',
+      numberInvalid: 'Bitte prüfen Sie die Kartennummer.',
       expiryInvalid: 'Bitte als MM/JJ eingeben.',
       expired: 'Die Karte ist abgelaufen.',
       cvcInvalid: 'Bitte die {{size}} Ziffern eingeben.',

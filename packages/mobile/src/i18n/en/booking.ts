@@ -110,8 +110,7 @@ export const booking = {
     summary: 'Arrive {{time}} · walk {{duration}}',
     count_one: '{{count}} offer found',
     count_other: '{{count}} offers found',
-    expiredTitle: 'Your offer expired',
-    expired: 'These are new. Please check time and fare.',
+    expired: 'Your offer expired. These are new.',
     noVehicleTitle: 'No vehicle available now',
     noVehicle: 'All shuttles are busy. Please try again in a few minutes.',
     noSuitableVehicle:
@@ -127,7 +126,7 @@ export const booking = {
   },
   offline: {
     title: 'Booking needs a connection',
-    message: 'You’re offline. For help, call {{phone}}.',
+    message: 'For help, call {{phone}}.',
   },
   needs: {
     title: 'Mobility needs',

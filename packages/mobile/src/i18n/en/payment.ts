@@ -18,6 +18,8 @@ export const payment = {
   total: 'Total · {{passengers}}',
   totalDetail: 'Incl. {{percent}} VAT. Charged after the ride.',
   pay: 'Pay & book',
+  /** `pay` with break points, for large text. */
+  payHyphenated: 'Pay & book',
   paying: 'Booking your ride…',
   checking: {
     title: 'Checking your booking',

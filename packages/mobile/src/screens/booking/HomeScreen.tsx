@@ -16,6 +16,7 @@ import { DestinationMarker } from '../../components/map/DestinationMarker';
 import { MapScreenLayout } from '../../components/map/MapScreenLayout';
 import { RiderMarker } from '../../components/map/RiderMarker';
 import { CurrentRideCard } from '../../components/ride/CurrentRideCard';
+import { isInOrNearArea } from '../../helpers/booking/tripEnds';
 import { getAreaVertices, isInsideArea } from '../../helpers/geometry';
 import { useHomeTrip } from '../../hooks/booking/useHomeTrip';
 import {
@@ -24,6 +25,8 @@ import {
 } from '../../hooks/booking/useRiderLocation';
 import { useAppStore, useIsOnline } from '../../hooks/useAppContext';
 import { useArea } from '../../hooks/useArea';
+import type { MapFocus } from '../../hooks/useFollowingCamera';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useLocationWatch } from '../../hooks/useLocationWatch';
 import { spacing } from '../../theme';
 
@@ -35,6 +38,7 @@ export function HomeScreen() {
   const area = useArea();
   const trip = useHomeTrip();
   const isOnline = useIsOnline();
+  const isLargeText = useIsLargeText();
   const hasRide = useAppStore('currentRide', state => state.rideId !== null);
   const { position } = useRiderLocation();
   const requestLocation = useRequestLocation();
@@ -42,10 +46,26 @@ export function HomeScreen() {
   useLocationWatch();
 
   const { origin, destination } = trip.places;
-  const focus =
-    isShowingRider && position && isInsideArea(position, area)
-      ? { key: 'rider', coordinates: [position], maxZoom: STREET_ZOOM }
-      : { key: 'area', coordinates: getAreaVertices(area) };
+
+  function getFocus(): MapFocus {
+    if (trip.problem?.kind === 'tooShort') {
+      return {
+        key: 'ends',
+        coordinates: trip.endCoordinates,
+        maxZoom: STREET_ZOOM,
+      };
+    }
+    if (isShowingRider && position && isInsideArea(position, area)) {
+      return { key: 'rider', coordinates: [position], maxZoom: STREET_ZOOM };
+    }
+    const nearbyEnds = trip.endCoordinates.filter(end =>
+      isInOrNearArea(end, area)
+    );
+    return {
+      key: 'area',
+      coordinates: [...getAreaVertices(area), ...nearbyEnds],
+    };
+  }
 
   function handleLocate() {
     setIsShowingRider(true);
@@ -54,7 +74,7 @@ export function HomeScreen() {
 
   return (
     <MapScreenLayout
-      focus={focus}
+      focus={getFocus()}
       hasStops
       overlays={
         <>
@@ -72,7 +92,7 @@ export function HomeScreen() {
           {t('booking.home.title')}
         </AppText>
         {!trip.isUntouched && (
-          <View style={styles.clear}>
+          <View style={!isLargeText && styles.clear}>
             <LinkButton
               label={t('booking.home.clear')}
               accessibleName={t('booking.home.clearTrip')}

@@ -2,7 +2,7 @@
 
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { BackButton } from '../../components/BackButton';
@@ -28,13 +28,17 @@ import type { ScreenProps } from '../../navigation/types';
 import { spacing } from '../../theme';
 
 const MAX_ZOOM = 16;
+/** On a shorter screen, From and To above the map would cover the route. */
+const MIN_HEIGHT_FOR_FLOATING_FIELDS = 720;
 
 export function OffersScreen({ navigation }: ScreenProps<'Offers'>) {
   const { t } = useTranslation();
   const area = useArea();
   const isOnline = useIsOnline();
   const isSignedIn = useIsSignedIn();
-  const isLargeText = useIsLargeText();
+  const { height } = useWindowDimensions();
+  const areFieldsFloating =
+    !useIsLargeText() && height >= MIN_HEIGHT_FOR_FLOATING_FIELDS;
   const { origin, destination, names, isLocating, isResolvingAddress } =
     useTripEnds();
   const { offers, selectedOffer, error, isUpdating, ...offerState } = useOffers(
@@ -85,7 +89,7 @@ export function OffersScreen({ navigation }: ScreenProps<'Offers'>) {
       header={
         <View style={styles.header}>
           <BackButton isFloating />
-          {!isLargeText && <TripFields names={names} isFloating />}
+          {areFieldsFloating && <TripFields names={names} isFloating />}
         </View>
       }
       footer={
@@ -116,8 +120,7 @@ export function OffersScreen({ navigation }: ScreenProps<'Offers'>) {
         <Notice
           tone="warning"
           icon={RefreshCw}
-          title={t('booking.offers.expiredTitle')}
-          message={t('booking.offers.expired')}
+          title={t('booking.offers.expired')}
         />
       )}
       {offers && selectedOffer && destination && (
@@ -138,7 +141,7 @@ export function OffersScreen({ navigation }: ScreenProps<'Offers'>) {
         />
       )}
       {!hasNoOffers && !offers && <Skeleton shape="cards" count={4} />}
-      {isLargeText && <TripFields names={names} />}
+      {!areFieldsFloating && <TripFields names={names} />}
     </MapScreenLayout>
   );
 }

@@ -67,7 +67,9 @@ export function PaymentConfirmScreen({
       {!isOnline && <OfflineBookingNotice />}
       {refusal && (
         <Notice
-          tone="error"
+          tone={
+            refusal.body.code === 'ride_already_active' ? 'warning' : 'error'
+          }
           {...describeBookingRefusal(refusal, t)}
           action={
             refusal.body.code === 'declined' ? changeCardAction : undefined

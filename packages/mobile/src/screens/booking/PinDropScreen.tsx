@@ -11,6 +11,7 @@ import { PIN_ZOOM, PinMap } from '../../components/booking/PinMap';
 import { Button } from '../../components/Button';
 import { ListRow, type ListRowProps } from '../../components/ListRow';
 import { SectionTitle } from '../../components/SectionTitle';
+import { isInOrNearArea } from '../../helpers/booking/tripEnds';
 import { fitCamera } from '../../helpers/camera';
 import { getAreaVertices, isInsideArea } from '../../helpers/geometry';
 import { useAddressLookup } from '../../hooks/booking/useAddressLookup';
@@ -24,7 +25,7 @@ import type { PlacePurpose, ScreenProps } from '../../navigation/types';
 import type { MapCamera } from '../../platform/map';
 import { createStylesHook, radius, spacing } from '../../theme';
 
-const TOWN_ZOOM = 14;
+const TOWN_ZOOM = 13.5;
 
 export function PinDropScreen({ route: { params } }: ScreenProps<'PinDrop'>) {
   const { t } = useTranslation();
@@ -101,17 +102,20 @@ function useInitialCamera({ purpose }: PlacePurpose): MapCamera {
   const end = useAppStore('tripDraft', state =>
     purpose === 'savedPlace' ? null : state[purpose]
   );
-  const positionInArea =
-    position && isInsideArea(position, area) ? position : null;
-  const center = end && end !== 'currentLocation' ? end : positionInArea;
-  return center
-    ? { center: { lat: center.lat, lng: center.lng }, zoom: PIN_ZOOM }
-    : fitCamera(getAreaVertices(area), {
-        size,
-        padding: { top: 0, right: 0, bottom: 0, left: 0 },
-        minZoom: TOWN_ZOOM,
-        maxZoom: TOWN_ZOOM,
-      });
+
+  if (end && end !== 'currentLocation' && isInOrNearArea(end, area)) {
+    const zoom = isInsideArea(end, area) ? PIN_ZOOM : TOWN_ZOOM;
+    return { center: { lat: end.lat, lng: end.lng }, zoom };
+  }
+  if (position && isInsideArea(position, area)) {
+    return { center: position, zoom: PIN_ZOOM };
+  }
+  return fitCamera(getAreaVertices(area), {
+    size,
+    padding: { top: 0, right: 0, bottom: 0, left: 0 },
+    minZoom: TOWN_ZOOM,
+    maxZoom: TOWN_ZOOM,
+  });
 }
 
 const useStyles = createStylesHook(({ colors, floatingShadow }) => ({
