@@ -36,7 +36,9 @@ export function EmailForm({ autoFocus = false }: EmailFormProps) {
           autoCapitalize="none"
           autoCorrect={false}
           enterKeyHint="send"
-          onSubmitEditing={() => void form.submitForm()}
+          onSubmitEditing={
+            form.isSubmitting ? undefined : () => void form.submitForm()
+          }
         />
         <Button
           label={t('auth.email.submit')}

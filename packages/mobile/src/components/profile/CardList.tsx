@@ -6,10 +6,12 @@ import { StyleSheet, View } from 'react-native';
 
 import { formatCardExpiry, formatCardName } from '../../helpers/cards';
 import { useSetDefaultCard } from '../../hooks/profile/usePaymentMethodChanges';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import type { PaymentMethod } from '../../services/types';
 import { spacing } from '../../theme';
 import { Card } from '../Card';
 import { ErrorNotice } from '../ErrorNotice';
+import { LinkButton } from '../LinkButton';
 import { RadioRow } from '../RadioRow';
 import { DeleteButton } from './DeleteButton';
 import { Footnote } from './Footnote';
@@ -21,6 +23,7 @@ type CardListProps = {
 
 export function CardList({ cards, onRemove }: CardListProps) {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const setDefault = useSetDefaultCard();
 
   function renderCard(card: PaymentMethod) {
@@ -28,6 +31,7 @@ export function CardList({ cards, onRemove }: CardListProps) {
       ? card.id === setDefault.variables
       : card.isDefault;
     const name = formatCardName(card.brand, card.last4);
+    const removeLabel = t('profile.paymentMethods.removeCard', { card: name });
     const expiry = t('payment.cardExpiry', {
       expiry: formatCardExpiry(card.expiryMonth, card.expiryYear),
     });
@@ -46,12 +50,22 @@ export function CardList({ cards, onRemove }: CardListProps) {
           isSelected={isDefault}
           onPress={() => setDefault.mutate(card.id)}
           action={
-            <DeleteButton
-              label={t('profile.paymentMethods.removeCard', { card: name })}
-              onPress={() => onRemove(card)}
-            />
+            !isLargeText && (
+              <DeleteButton
+                label={removeLabel}
+                onPress={() => onRemove(card)}
+              />
+            )
           }
         />
+        {isLargeText && (
+          <LinkButton
+            label={t('profile.paymentMethods.removeLink')}
+            accessibleName={removeLabel}
+            color="error"
+            onPress={() => onRemove(card)}
+          />
+        )}
       </Card>
     );
   }

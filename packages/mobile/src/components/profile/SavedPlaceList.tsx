@@ -66,7 +66,7 @@ export function SavedPlaceList({
         <ListRow
           key={kind}
           icon={SAVED_PLACE_ICONS[kind]}
-          iconTone="neutral"
+          iconTone="accent"
           title={t(`booking.shortcuts.add.${kind}`)}
           titleColor="accent"
           indicator={<Plus size={20} color={colors.accent} />}

@@ -18,3 +18,14 @@ export function isValidPhoneNumber(text: string, countryCode: string): boolean {
 export function formatPhoneNumber(phone: string): string {
   return parsePhoneNumberFromString(phone)?.formatInternational() ?? phone;
 }
+
+/** "030 23125000" if `phone` belongs to `countryCode`, else international. */
+export function formatLocalPhoneNumber(
+  phone: string,
+  countryCode: string
+): string {
+  const phoneNumber = parsePhoneNumberFromString(phone);
+  return phoneNumber?.country === countryCode
+    ? phoneNumber.formatNational()
+    : formatPhoneNumber(phone);
+}

@@ -12,8 +12,7 @@ export const auth: typeof english = {
   },
   signIn: {
     title: 'Anmelden oder registrieren',
-    message:
-      'Wir senden Ihnen einen sechsstelligen Code. Ein Passwort brauchen Sie nicht.',
+    message: 'Sie erhalten einen Code per E-Mail und brauchen kein Passwort.',
   },
   email: {
     label: 'E-Mail-Adresse',
@@ -39,7 +38,7 @@ export const auth: typeof english = {
   },
   firstProfile: {
     title: 'Willkommen!',
-    message: 'Mit Name und Nummer finden wir Sie am Haltepunkt.',
+    message: 'Mit Ihrem Namen und Ihrer Nummer finden wir Sie am Haltepunkt.',
     submit: 'Weiter',
   },
   terms: {

@@ -18,18 +18,19 @@ export const profile: typeof english = {
     phone: 'Telefonnummer',
     phoneHint: 'Wir rufen nur wegen einer Fahrt an.',
     phoneRequired: 'Bitte geben Sie Ihre Telefonnummer ein.',
-    phoneInvalid: 'Bitte geben Sie eine gültige Nummer mit Vorwahl ein.',
+    phoneInvalid: 'Bitte prüfen Sie Nummer und Vorwahl.',
     emailNote:
       'Mit dieser Adresse melden Sie sich an. Dorthin senden wir auch Ihre Belege.',
   },
   savedPlaces: {
     title: 'Gespeicherte Orte',
     emptyTitle: 'Zuhause oder Arbeit hinzufügen',
-    emptyMessage: 'Speichern Sie häufige Ziele und buchen Sie im Nu.',
+    emptyMessage:
+      'Speichern Sie Ihre häufigsten Ziele, dann ist eine Fahrt im Nu gebucht.',
     add: 'Ort hinzufügen',
     addTitle: 'Ort speichern',
     label: 'Name des Ortes',
-    labelPlaceholder: 'Zum Beispiel Sport',
+    labelPlaceholder: 'z. B. Sport',
     labelRequired: 'Bitte geben Sie dem Ort einen Namen.',
     limitReached:
       'Ihre Liste ist voll. Löschen Sie einen gespeicherten Ort, um Platz zu schaffen.',
@@ -51,12 +52,13 @@ export const profile: typeof english = {
     removeTitle: 'Karte entfernen?',
     removeMessage:
       '{{card}} wird entfernt. Eine bereits gebuchte Fahrt wird noch über diese Karte abgerechnet.',
+    removeLink: 'Entfernen',
     remove: 'Karte entfernen',
   },
   language: {
     title: 'Sprache',
     names: { de: 'Deutsch', en: 'Englisch' },
-    note: 'In dieser Sprache erhalten Sie auch E-Mails und Belege.',
+    note: 'Gilt auch für Ihre E-Mails und Belege.',
   },
   notifications: {
     title: 'Mitteilungen',
@@ -68,7 +70,8 @@ export const profile: typeof english = {
     },
     delays: {
       title: 'Verspä\u00adtungen',
-      description: 'Wenn sich Ihr Ausstieg um 5 Minuten oder mehr verschiebt',
+      description:
+        'Wenn sich Ihr Ausstieg um 5\u00a0Minuten oder mehr verschiebt',
     },
     reminders: {
       title: 'Erinnerung',

@@ -27,7 +27,7 @@ export const profile = {
     add: 'Add a place',
     addTitle: 'Save this place',
     label: 'Name of the place',
-    labelPlaceholder: 'For example, Gym',
+    labelPlaceholder: 'e.g. Gym',
     labelRequired: 'Give this place a name.',
     limitReached:
       'Your list of saved places is full. Delete one to make room for this place.',
@@ -49,6 +49,7 @@ export const profile = {
     removeTitle: 'Remove this card?',
     removeMessage:
       '{{card}} will be removed. A ride that you’ve already booked with this card is still charged to it.',
+    removeLink: 'Remove',
     remove: 'Remove card',
   },
   language: {

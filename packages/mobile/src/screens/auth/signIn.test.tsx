@@ -1,6 +1,7 @@
 // Welcome, a guest's sign-in, and the code screen.
 
 import { screen } from '@testing-library/react-native';
+import { DeviceEventEmitter } from 'react-native';
 
 import {
   advanceTime,
@@ -35,6 +36,10 @@ async function renderCodeScreen() {
 }
 
 describe('Welcome', () => {
+  afterEach(() =>
+    applyChange(() => DeviceEventEmitter.emit('keyboardDidHide'))
+  );
+
   test('an e-mail address is trimmed and lower-cased', async () => {
     const { backend } = await renderApp({ session: 'signedOut' });
 
@@ -72,6 +77,16 @@ describe('Welcome', () => {
     await pressControl('Check a fare first');
 
     expect(await screen.findByText('Where to?')).toBeOnTheScreen();
+  });
+
+  test('the open keyboard leaves the space to the form', async () => {
+    await renderApp({ session: 'signedOut' });
+
+    await applyChange(() =>
+      DeviceEventEmitter.emit('keyboardDidShow', { endCoordinates: {} })
+    );
+
+    expect(screen.queryByText('Check a fare first')).not.toBeOnTheScreen();
   });
 
   test('the terms need no account', async () => {

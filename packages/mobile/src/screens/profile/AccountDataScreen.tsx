@@ -45,8 +45,11 @@ export function AccountDataScreen() {
           onPress={() => dataExport.mutate()}
         />
       </ListGroup>
-      <Footnote text={t('profile.account.exportDescription')} />
-      <ErrorNotice error={dataExport.error} />
+      {dataExport.error ? (
+        <ErrorNotice error={dataExport.error} />
+      ) : (
+        <Footnote text={t('profile.account.exportDescription')} />
+      )}
       <ListGroup>
         <ListRow
           icon={Trash2}

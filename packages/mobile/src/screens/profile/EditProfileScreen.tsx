@@ -11,7 +11,7 @@ import { Notice } from '../../components/Notice';
 import { ContactFields } from '../../components/profile/ContactFields';
 import { Screen } from '../../components/Screen';
 import { createContactSchema } from '../../helpers/profile/formSchemas';
-import { formatPhoneNumber } from '../../helpers/profile/phoneNumbers';
+import { formatLocalPhoneNumber } from '../../helpers/profile/phoneNumbers';
 import { createValidator } from '../../helpers/validation';
 import { useGoBackWhenSaved } from '../../hooks/profile/useGoBackWhenSaved';
 import { useSaveContact } from '../../hooks/profile/useSaveContact';
@@ -21,12 +21,13 @@ import { useUser } from '../../hooks/useUser';
 export function EditProfileScreen() {
   const { t } = useTranslation();
   const { data: user } = useUser();
-  const schema = createContactSchema(t, useArea().countryCode);
+  const { countryCode } = useArea();
+  const schema = createContactSchema(t, countryCode);
   const { saveContact, isSaved, error } = useSaveContact();
   const form = useFormik({
     initialValues: {
       name: user?.name ?? '',
-      phone: formatPhoneNumber(user?.phone ?? ''),
+      phone: formatLocalPhoneNumber(user?.phone ?? '', countryCode),
     },
     validate: createValidator(schema),
     onSubmit: (values, helpers) => saveContact(schema.parse(values), helpers),

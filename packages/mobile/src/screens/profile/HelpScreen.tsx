@@ -13,11 +13,11 @@ import { CrashReportSwitch } from '../../components/profile/CrashReportSwitch';
 import { LegalPageRow } from '../../components/profile/LegalPageRow';
 import { Screen } from '../../components/Screen';
 import { SectionTitle } from '../../components/SectionTitle';
-import { formatPhoneNumber } from '../../helpers/profile/phoneNumbers';
 import { useEmailSupport } from '../../hooks/profile/useEmailSupport';
 import { useIsSignedIn } from '../../hooks/useAppContext';
 import { useArea } from '../../hooks/useArea';
 import { useCallSupport } from '../../hooks/useCallSupport';
+import { useSupportPhone } from '../../hooks/useSupportPhone';
 import { usePlatform } from '../../platform/PlatformContext';
 import { spacing } from '../../theme';
 
@@ -26,6 +26,7 @@ export function HelpScreen() {
   const { operator } = useArea();
   const { device } = usePlatform();
   const isSignedIn = useIsSignedIn();
+  const supportPhone = useSupportPhone();
   const callSupport = useCallSupport();
   const emailSupport = useEmailSupport();
 
@@ -38,7 +39,7 @@ export function HelpScreen() {
             icon={Phone}
             iconTone="accent"
             title={t('common.callSupport')}
-            subtitle={formatPhoneNumber(operator.phone)}
+            subtitle={supportPhone}
             onPress={callSupport}
           />
           <ListRow
