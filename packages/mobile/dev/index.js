@@ -1,13 +1,9 @@
 // Entry point of debug phone builds: the native adapters, with the local
 // server and a simulated location inside the area.
+/* global BUILD_CONFIG */
 
-import type { BuildConfig } from '../src/native/buildConfig';
 import { registerApp } from '../src/native/registerApp';
 import { createSimulatedGeolocation } from './phone/createSimulatedGeolocation';
-
-declare global {
-  const BUILD_CONFIG: Omit<BuildConfig, 'apiUrl'> & { apiUrl: string | null };
-}
 
 const LOCAL_API_URL = 'http://127.0.0.1:3000';
 
