@@ -141,6 +141,8 @@ export async function startPreviewServer(ports: ServerPorts) {
     nodeArguments: [
       'node_modules/vite/bin/vite.js',
       'preview',
+      // Vite's option for intended parallel servers: each worker has its own.
+      '--bypass-lock',
       '--config=packages/mobile/dev/preview/vite.config.mts',
       `--outDir=${process.env.PREVIEW_BUILD_DIRECTORY}`,
     ],
