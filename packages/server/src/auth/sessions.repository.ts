@@ -1,12 +1,21 @@
 // SQL for the sessions table. Each delete method returns the deleted ids.
 import { Injectable } from '@nestjs/common';
-import { eq, lt, type SQL } from 'drizzle-orm';
+import { eq, lt, type SQL, sql } from 'drizzle-orm';
 import { Database, type Executor } from '../database/database.js';
 import { type SessionRow, sessions } from '../database/schema/auth.js';
 
 @Injectable()
 export class SessionsRepository {
-  constructor(private readonly database: Database) {}
+  /** Every signed-in request runs it, so it is built and planned only once. */
+  private readonly selectByTokenHash;
+
+  constructor(private readonly database: Database) {
+    this.selectByTokenHash = database
+      .select()
+      .from(sessions)
+      .where(eq(sessions.tokenHash, sql.placeholder('tokenHash')))
+      .prepare('select_session_by_token_hash');
+  }
 
   async insertSession(
     executor: Executor,
@@ -16,10 +25,7 @@ export class SessionsRepository {
   }
 
   async findByTokenHash(tokenHash: string): Promise<SessionRow | undefined> {
-    const [session] = await this.database
-      .select()
-      .from(sessions)
-      .where(eq(sessions.tokenHash, tokenHash));
+    const [session] = await this.selectByTokenHash.execute({ tokenHash });
     return session;
   }
 

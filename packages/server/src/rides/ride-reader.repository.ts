@@ -35,16 +35,26 @@ function toRecords(rows: JoinedRow[]): RideRecord[] {
 
 @Injectable()
 export class RideReaderRepository {
-  constructor(private readonly database: Database) {}
+  // Building and planning the join takes longer than running it for one ride.
+  private readonly selectById;
+  private readonly selectCurrent;
+
+  constructor(private readonly database: Database) {
+    this.selectById = this.selectRides(
+      eq(rides.id, sql.placeholder('id'))
+    ).prepare('select_ride_by_id');
+    this.selectCurrent = this.selectRides(
+      and(eq(rides.userId, sql.placeholder('userId')), isCurrentRide)
+    ).prepare('select_current_ride');
+  }
 
   async findRide(id: string): Promise<RideRecord | undefined> {
-    return toRecords(await this.selectRides(eq(rides.id, id)))[0];
+    return toRecords(await this.selectById.execute({ id }))[0];
   }
 
   /** The user's open or active ride. */
   async findCurrentRide(userId: string): Promise<RideRecord | undefined> {
-    const condition = and(eq(rides.userId, userId), isCurrentRide);
-    return toRecords(await this.selectRides(condition))[0];
+    return toRecords(await this.selectCurrent.execute({ userId }))[0];
   }
 
   /** Rides that were booked, newest first, after the ride `cursor`. */

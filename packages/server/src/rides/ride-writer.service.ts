@@ -68,7 +68,7 @@ export class RideWriterService {
       version: before.version + 1,
       updatedAt: this.clock.now(),
     };
-    await this.repository.updateRide(transaction, after);
+    await this.repository.updateRide(transaction, before, after);
 
     const obligation = getObligation(after);
     if (obligation !== getObligation(before)) {

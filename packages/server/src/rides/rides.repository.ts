@@ -72,11 +72,19 @@ export class RidesRepository {
     return ride;
   }
 
+  /** Writes only the changed columns, so that the large itinerary is not stored again. */
   async updateRide(
     transaction: Transaction,
-    { id, ...columns }: RideRow
+    before: RideRow,
+    after: RideRow
   ): Promise<void> {
-    await transaction.update(rides).set(columns).where(eq(rides.id, id));
+    const changedColumns = Object.entries(after).filter(
+      ([column, value]) => value !== before[column as keyof RideRow]
+    );
+    await transaction
+      .update(rides)
+      .set(Object.fromEntries(changedColumns))
+      .where(eq(rides.id, before.id));
   }
 
   async eraseItineraries(
