@@ -1,5 +1,6 @@
 // Runs graphile-worker, and restarts it when it exits. It exits for good
 // whenever it cannot record a job's result, as during a database outage.
+import { EventEmitter } from 'node:events';
 import { setTimeout } from 'node:timers/promises';
 import { Logger } from '@nestjs/common';
 import {
@@ -9,6 +10,7 @@ import {
   run,
   type Runner,
   type TaskList,
+  type WorkerEvents,
 } from 'graphile-worker';
 import type { Pool } from 'pg';
 import { createConnectionPool } from '../database/connection-pool.js';
@@ -20,6 +22,8 @@ export class JobWorker {
   private readonly logger = new Logger(JobWorker.name);
   private readonly pool: Pool;
   private runner: Runner | undefined;
+  /** The id under which the latest runner locks its jobs. */
+  private workerPoolId = '';
   private supervision: Promise<void> | undefined;
   private isStopped = false;
 
@@ -58,6 +62,7 @@ export class JobWorker {
         if (!this.isStopped) {
           this.logger.warn('The job worker exited');
           await setTimeout(RESTART_DELAY_MS);
+          await this.unlockAbandonedJobs();
           await this.startRunner();
         }
       } catch (error) {
@@ -67,8 +72,20 @@ export class JobWorker {
     }
   }
 
+  // graphile-worker would keep the jobs of the exited runner locked for four hours.
+  private async unlockAbandonedJobs(): Promise<void> {
+    await this.pool.query('select graphile_worker.force_unlock_workers($1)', [
+      [this.workerPoolId],
+    ]);
+  }
+
   private async startRunner(): Promise<void> {
+    const events: WorkerEvents = new EventEmitter();
+    events.on('pool:create', ({ workerPool }) => {
+      this.workerPoolId = workerPool.id;
+    });
     this.runner = await run({
+      events,
       pgPool: this.pool,
       concurrency: CONCURRENT_JOB_COUNT,
       noHandleSignals: true,

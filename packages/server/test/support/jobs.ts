@@ -4,14 +4,17 @@ import { vi } from 'vitest';
 import { Database } from '../../src/database/database.js';
 import { JobQueue } from '../../src/jobs/job-queue.js';
 
-/** Resolves once every job has either succeeded or failed and awaits a retry. */
+/**
+ * Resolves once every job has either succeeded or failed and awaits a retry.
+ * Scheduled purges, which have one attempt, start at any time and do not count.
+ */
 export async function drainJobs(application: INestApplicationContext) {
   await vi.waitUntil(
     async () => {
       const { rowCount } = await application
         .get(Database)
         .execute(
-          'select 1 from graphile_worker.jobs where attempts = 0 or locked_at is not null'
+          'select 1 from graphile_worker.jobs where max_attempts > 1 and (attempts = 0 or locked_at is not null)'
         );
       return rowCount === 0;
     },
