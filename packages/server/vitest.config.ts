@@ -1,5 +1,4 @@
 // Test runner settings. Nest's dependency injection needs decorator metadata.
-import { availableParallelism } from 'node:os';
 import { defineConfig } from 'vitest/config';
 
 export default defineConfig({
@@ -9,8 +8,9 @@ export default defineConfig({
     env: { TZ: 'UTC' },
     // Loading Nest takes seconds, and no test mocks a module.
     isolate: false,
-    // More workers could exceed PostgreSQL's default of 100 connections.
-    maxWorkers: Math.min(availableParallelism(), 4),
+    // Also on two cores, since tests wait for SMTP, timeouts and recovery. More
+    // workers could exceed PostgreSQL's default of 100 connections.
+    maxWorkers: 4,
     testTimeout: 60_000,
     hookTimeout: 60_000,
   },
