@@ -30,11 +30,15 @@ test('acceptance check 6: vehicle approaching', async ({
   await expect(
     page.getByRole('heading', { name: 'Arriving in 6 min' })
   ).toBeVisible();
-  await expect(page.getByText('Position delayed')).toBeHidden();
+  await expect(
+    page.getByText('Position delayed', { exact: true })
+  ).toBeHidden();
 
   await devConsole.sendRideEvent(ride.id, 'pause_positions');
   await devConsole.advanceClock(31);
-  await expect(page.getByText('Position delayed')).toBeVisible();
+  await expect(
+    page.getByText('Position delayed', { exact: true })
+  ).toBeVisible();
 });
 
 test('acceptance check 7: pooling delay', async ({

@@ -16,13 +16,11 @@ import type {
 } from '../../src/services/types';
 import { applyChange, renderApp, type RenderAppOptions } from './renderApp';
 
+/** Home is left out of the stack, so that there is only one map. */
 export function renderRideScreen(ride: Ride, options?: RenderAppOptions) {
   return renderApp({
     ride,
-    routes: [
-      { name: 'Tabs' },
-      { name: 'ActiveRide', params: { rideId: RIDE_ID } },
-    ],
+    routes: [{ name: 'ActiveRide', params: { rideId: RIDE_ID } }],
     ...options,
   });
 }

@@ -27,8 +27,7 @@ export function RideHeader({ ride, walk }: RideHeaderProps) {
   const headingRef = useHeadingFocus();
   const { title, detail, badge, progress, symbol, isPositionDelayed } =
     useRideStatus(ride, walk);
-  const delayWarning = isPositionDelayed && t('ride.status.positionDelayed');
-  useAnnouncement(delayWarning || null);
+  useAnnouncement(isPositionDelayed ? t('ride.status.positionDelayed') : null);
 
   return (
     <View style={styles.header}>
@@ -52,10 +51,7 @@ export function RideHeader({ ride, walk }: RideHeaderProps) {
           </AppText>
           {badge && <Badge {...badge} />}
         </View>
-        <AppText
-          aria-label={delayWarning ? `${delayWarning}. ${detail}` : undefined}
-          color="secondaryText"
-        >
+        <AppText color={isPositionDelayed ? 'warning' : 'secondaryText'}>
           {detail}
         </AppText>
       </SplitRow>

@@ -1,7 +1,7 @@
 // The rules of the rating form.
 
 import type { TFunction } from 'i18next';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import type { Rating } from '../../services/types';
 import { countCodePoints } from '../validation';

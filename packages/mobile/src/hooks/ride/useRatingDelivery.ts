@@ -4,7 +4,7 @@ import { useMutation } from '@tanstack/react-query';
 import type { TFunction } from 'i18next';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Star from 'lucide-react-native/icons/star';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getBackoffDelayMs } from '../../helpers/backoff';
@@ -31,6 +31,8 @@ export function useRatingDelivery() {
   const nextRating = useAppStore('ratingQueue', state => state.ratings[0]);
   const removeRating = useAppStore('ratingQueue', state => state.removeRating);
   const showBanner = useAppStore('banner', state => state.showBanner);
+  // The rider was told of this one's delay before the app was restarted.
+  const [restoredRating] = useState(nextRating);
 
   const { mutate, isPending } = useMutation({
     mutationFn: (queued: QueuedRating) => sendRating(api, queued),
@@ -50,7 +52,9 @@ export function useRatingDelivery() {
     },
     onError(error, { rideId }) {
       if (error instanceof NetworkError) {
-        showBanner(buildQueuedBanner(t));
+        if (rideId !== restoredRating?.rideId) {
+          showBanner(buildQueuedBanner(t));
+        }
       } else if (!hasErrorCode(error, 'unauthorized')) {
         removeRating(rideId);
         void queryClient.invalidateQueries({

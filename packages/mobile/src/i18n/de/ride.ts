@@ -25,8 +25,8 @@ export const ride: typeof english = {
     atDestination: 'Sie sind am Ziel',
     onTime: 'Pünktlich',
     positionDelayed: 'Position verzögert',
-    lastUpdateSeconds: 'Zuletzt vor {{count}} Sekunden aktualisiert',
-    lastUpdateMinutes: 'Zuletzt vor {{count}} Minuten aktualisiert',
+    lastUpdateSeconds: 'Position verzögert · vor {{count}}\u00a0Sek.',
+    lastUpdateMinutes: 'Position verzögert · vor {{count}}\u00a0Min.',
   },
   ended: {
     cancelledByRider: {

@@ -23,8 +23,8 @@ export const ride = {
     atDestination: 'You have arrived',
     onTime: 'On time',
     positionDelayed: 'Position delayed',
-    lastUpdateSeconds: 'Last update {{count}} seconds ago',
-    lastUpdateMinutes: 'Last update {{count}} minutes ago',
+    lastUpdateSeconds: 'Position delayed · {{count}} seconds ago',
+    lastUpdateMinutes: 'Position delayed · {{count}} minutes ago',
   },
   ended: {
     cancelledByRider: {

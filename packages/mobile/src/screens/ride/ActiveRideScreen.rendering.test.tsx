@@ -38,18 +38,26 @@ function listRenderRoots(previousProps) {
   return [...new Set(roots.map(({ parent }) => parent.type.name))].sort();
 }
 
+// RideCard is the ETA on Home, which stays mounted under the ride's screen.
 test.each([
-  ['approaching', createApproachingRide(), ['LiveVehicle', 'RideHeader']],
+  [
+    'approaching',
+    createApproachingRide(),
+    ['LiveVehicle', 'RideCard', 'RideHeader'],
+  ],
   [
     'on board',
     createOnBoardRide(),
-    ['LiveVehicle', 'OnBoardTimeline', 'RideHeader'],
+    ['LiveVehicle', 'OnBoardTimeline', 'RideCard', 'RideHeader'],
   ],
 ])(
   '%s, a position renders only the vehicle and the ETA',
   async (_phase, ride, expectedRoots) => {
     const { backend } = await renderRideScreen(ride, {
-      routes: [{ name: 'ActiveRide', params: { rideId: ride.id } }],
+      routes: [
+        { name: 'Tabs' },
+        { name: 'ActiveRide', params: { rideId: ride.id } },
+      ],
     });
     const previousProps = collectProps();
     await sendPosition(backend, NEXT_POSITION);
