@@ -36,6 +36,10 @@ const serviceImports = {
 };
 const largeImports = [
   {
+    name: 'zod',
+    message: 'Import zod/v3; the root entry adds 0.4 MB to the bundle.',
+  },
+  {
     name: 'lucide-react-native',
     allowTypeImports: true,
     message: 'Import icons one by one from lucide-react-native/icons/.',

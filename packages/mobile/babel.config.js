@@ -13,7 +13,7 @@ module.exports = api => {
     presets: ['module:@react-native/babel-preset'],
     plugins: [
       ['transform-define', constants],
-      // zod uses `export * as name`, which the preset does not transform.
+      // Libraries use `export * as name`, which the preset does not transform.
       '@babel/plugin-transform-export-namespace-from',
       // Must stay last.
       'react-native-worklets/plugin',

@@ -2,6 +2,7 @@
 
 import {
   AccessibilityInfo,
+  Appearance,
   BackHandler,
   Linking,
   TextInput,
@@ -20,6 +21,7 @@ export function fillReactNativeGaps(): void {
     // react-native-web always answers true.
     isScreenReaderEnabled: async () => false,
   });
+  Object.assign(Appearance, { setColorScheme: ignoreCall });
   // A browser has no back button that an app could handle.
   Object.assign(BackHandler, {
     addEventListener: () => ({ remove: ignoreCall }),

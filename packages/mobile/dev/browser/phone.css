@@ -118,3 +118,9 @@ div:has(> input[role='switch']) > :nth-child(2) {
   scale: 0.82;
   background-color: white !important;
 }
+
+/* A phone keeps the layout of a covered screen; React Navigation drops it here. */
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}

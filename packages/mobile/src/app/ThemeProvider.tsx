@@ -1,7 +1,7 @@
 // Chooses the theme from the rider's preference and the phone's setting.
 
-import type { ReactNode } from 'react';
-import { StatusBar, useColorScheme } from 'react-native';
+import { useEffect, type ReactNode } from 'react';
+import { Appearance, StatusBar, useColorScheme } from 'react-native';
 
 import { useAppStore } from '../hooks/useAppContext';
 import { darkTheme, lightTheme } from '../theme/theme';
@@ -16,6 +16,13 @@ export function ThemeProvider({ children }: ThemeProviderProps) {
   const systemScheme = useColorScheme();
   const isDark =
     (appearance === 'system' ? systemScheme : appearance) === 'dark';
+
+  // Native parts, such as the share sheet and the navigation bar, follow this.
+  useEffect(() => {
+    Appearance.setColorScheme(
+      appearance === 'system' ? 'unspecified' : appearance
+    );
+  }, [appearance]);
 
   return (
     <ThemeContext value={isDark ? darkTheme : lightTheme}>

@@ -2,16 +2,12 @@
 
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useContext, type ReactNode } from 'react';
-import {
-  KeyboardAvoidingView,
-  ScrollView,
-  View,
-  type ScrollViewProps,
-} from 'react-native';
+import { KeyboardAvoidingView, View, type ScrollViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useIsLargeText } from '../hooks/useIsLargeText';
 import { createStylesHook, spacing } from '../theme';
+import { FormScrollView } from './FormScrollView';
 import { OfflineBanner } from './OfflineBanner';
 import { ScreenHeader } from './ScreenHeader';
 
@@ -55,8 +51,7 @@ export function Screen({
       <OfflineBanner style={styles.offlineBanner} />
       <View style={[styles.body, { paddingBottom: bottomInset }]}>
         {isScrollable ? (
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
+          <FormScrollView
             refreshControl={refreshControl}
             contentContainerStyle={styles.content}
           >
@@ -64,7 +59,7 @@ export function Screen({
             {footer && isFooterInline ? (
               <View style={styles.inlineFooter}>{footer}</View>
             ) : null}
-          </ScrollView>
+          </FormScrollView>
         ) : (
           children
         )}

@@ -1,10 +1,12 @@
 // Connects zod schemas to Formik.
 
 import { setIn, type FormikErrors } from 'formik';
-import type { ZodType } from 'zod';
+import type { ZodType, ZodTypeDef } from 'zod/v3';
 
 /** Returns a Formik `validate` function that reports each field's first issue. */
-export function createValidator<Values>(schema: ZodType<unknown, Values>) {
+export function createValidator<Values>(
+  schema: ZodType<unknown, ZodTypeDef, Values>
+) {
   return (values: Values): FormikErrors<Values> => {
     const issues = schema.safeParse(values).error?.issues ?? [];
     return issues.reduceRight<FormikErrors<Values>>(

@@ -6,7 +6,7 @@ import { useEffect } from 'react';
 import { useAppStore } from './useAppContext';
 import { useIsForeground } from './useIsForeground';
 
-/** Never prompts: it does nothing until the permission is granted. */
+/** Does nothing until the rider has granted the permission once. */
 export function useLocationWatch(isNeeded = true) {
   const isGranted = useAppStore(
     'location',

@@ -10,6 +10,7 @@ import { setUpTests } from 'react-native-reanimated';
 jest.mock('@gorhom/bottom-sheet', () => ({
   __esModule: true,
   ...jest.requireActual('@gorhom/bottom-sheet/mock'),
+  default: require('./FakeBottomSheet').FakeBottomSheet,
 }));
 
 setUpTests();

@@ -5,11 +5,7 @@ import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import { useContext, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
-import Animated, {
-  useAnimatedStyle,
-  useReducedMotion,
-  useSharedValue,
-} from 'react-native-reanimated';
+import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createLayoutHandler } from '../../helpers/layout';
@@ -31,7 +27,6 @@ const FOCUS_MARGIN = { top: 44, side: 48, bottom: 36 };
 const MIN_FOCUS_HEIGHT = 90;
 /** The share of the screen that stays map, however long the sheet's content. */
 const MIN_MAP_SHARE = 0.34;
-const CONTROLS_HEIGHT = 60;
 
 type MapScreenLayoutProps = {
   /** What the camera fits into the part that the sheet leaves visible. */
@@ -97,11 +92,6 @@ export function MapScreenLayout({
       left: FOCUS_MARGIN.side,
     });
 
-  const sheetPosition = useSharedValue(size.height);
-  const controlsStyle = useAnimatedStyle(() => ({
-    transform: [{ translateY: sheetPosition.get() - CONTROLS_HEIGHT }],
-  }));
-
   function handleRecenter() {
     resumeFollowing();
     return locateButton?.onPress();
@@ -127,21 +117,22 @@ export function MapScreenLayout({
           <OfflineBanner style={styles.offlineBanner} />
           {header}
         </View>
-        <Animated.View style={[styles.controls, controlsStyle]}>
-          <MapAttribution />
-          {(locateButton || !isFollowing) && (
-            <IconButton
-              icon={LocateFixed}
-              label={locateButton?.label ?? t('common.map.recenter')}
-              isFloating
-              onPress={handleRecenter}
-            />
-          )}
-        </Animated.View>
         <MapSheet
           height={sheetHeight}
           bottomInset={isFooterPinned ? 0 : bottomInset}
-          position={sheetPosition}
+          controls={
+            <>
+              <MapAttribution />
+              {(locateButton || !isFollowing) && (
+                <IconButton
+                  icon={LocateFixed}
+                  label={locateButton?.label ?? t('common.map.recenter')}
+                  isFloating
+                  onPress={handleRecenter}
+                />
+              )}
+            </>
+          }
           onContentHeightChange={setContentHeight}
         >
           {children}
@@ -170,18 +161,6 @@ const useStyles = createStylesHook(({ colors, floatingShadow }) => ({
     pointerEvents: 'box-none',
   },
   offlineBanner: { boxShadow: floatingShadow },
-  controls: {
-    position: 'absolute',
-    top: 0,
-    left: spacing.m,
-    right: spacing.l,
-    height: CONTROLS_HEIGHT,
-    flexDirection: 'row',
-    alignItems: 'flex-end',
-    justifyContent: 'space-between',
-    paddingBottom: spacing.s,
-    pointerEvents: 'box-none',
-  },
   footer: {
     gap: spacing.s,
     paddingHorizontal: spacing.xl,

@@ -3,24 +3,29 @@
 import BottomSheet, {
   BottomSheetScrollView,
   useBottomSheet,
+  type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet';
-import { useMemo, type ReactNode } from 'react';
+import { createContext, useContext, useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
-import type { SharedValue } from 'react-native-reanimated';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
 import { createLayoutHandler } from '../../helpers/layout';
 import { createStylesHook, radius, spacing } from '../../theme';
 
 export const SHEET_HANDLE_HEIGHT = 22;
 const COLLAPSED_HEIGHT = 104;
+const CONTROLS_HEIGHT = 60;
+
+// The sheet takes its backdrop as a component type, which cannot be given props.
+const ControlsContext = createContext<ReactNode>(null);
 
 type MapSheetProps = {
   /** Height when expanded, including the handle; taller content scrolls. */
   height: number;
   bottomInset: number;
-  /** Receives the distance from the container's top to the sheet's. */
-  position: SharedValue<number>;
+  /** Floats on the map along the sheet's top edge. */
+  controls: ReactNode;
   onContentHeightChange: (height: number) => void;
   children: ReactNode;
 };
@@ -28,7 +33,7 @@ type MapSheetProps = {
 export function MapSheet({
   height,
   bottomInset,
-  position,
+  controls,
   onContentHeightChange,
   children,
 }: MapSheetProps) {
@@ -39,31 +44,46 @@ export function MapSheet({
   );
 
   return (
-    <BottomSheet
-      index={1}
-      snapPoints={snapPoints}
-      enableDynamicSizing={false}
-      enableOverDrag={false}
-      animateOnMount={false}
-      animatedPosition={position}
-      // Otherwise iOS reads the sheet as one element and hides its content.
-      accessible={false}
-      accessibilityRole="none"
-      accessibilityLabel={null}
-      backgroundComponent={SheetBackground}
-      handleComponent={SheetHandle}
-    >
-      <BottomSheetScrollView>
-        <View
-          onLayout={createLayoutHandler(size =>
-            onContentHeightChange(size.height)
-          )}
-          style={[styles.content, { paddingBottom: bottomInset + spacing.s }]}
-        >
-          {children}
-        </View>
-      </BottomSheetScrollView>
-    </BottomSheet>
+    <ControlsContext value={controls}>
+      <BottomSheet
+        index={1}
+        snapPoints={snapPoints}
+        enableDynamicSizing={false}
+        enableOverDrag={false}
+        animateOnMount={false}
+        // Otherwise iOS reads the sheet as one element and hides its content.
+        accessible={false}
+        accessibilityRole="none"
+        accessibilityLabel={null}
+        backdropComponent={SheetControls}
+        backgroundComponent={SheetBackground}
+        handleComponent={SheetHandle}
+      >
+        <BottomSheetScrollView>
+          <View
+            onLayout={createLayoutHandler(size =>
+              onContentHeightChange(size.height)
+            )}
+            style={[styles.content, { paddingBottom: bottomInset + spacing.s }]}
+          >
+            {children}
+          </View>
+        </BottomSheetScrollView>
+      </BottomSheet>
+    </ControlsContext>
+  );
+}
+
+function SheetControls({ animatedPosition }: BottomSheetBackdropProps) {
+  const styles = useStyles();
+  const controls = useContext(ControlsContext);
+  const positionStyle = useAnimatedStyle(() => ({
+    transform: [{ translateY: animatedPosition.get() - CONTROLS_HEIGHT }],
+  }));
+  return (
+    <Animated.View style={[styles.controls, positionStyle]}>
+      {controls}
+    </Animated.View>
   );
 }
 
@@ -89,6 +109,18 @@ function SheetHandle() {
 }
 
 const useStyles = createStylesHook(({ colors, floatingShadow }) => ({
+  controls: {
+    position: 'absolute',
+    top: 0,
+    left: spacing.m,
+    right: spacing.l,
+    height: CONTROLS_HEIGHT,
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    justifyContent: 'space-between',
+    paddingBottom: spacing.s,
+    pointerEvents: 'box-none',
+  },
   background: {
     position: 'absolute',
     inset: 0,

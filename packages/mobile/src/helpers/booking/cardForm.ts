@@ -2,7 +2,7 @@
 
 import cardValidator from 'card-validator';
 import type { TFunction } from 'i18next';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import type { CardInput } from '../../services/types';
 

@@ -1,7 +1,7 @@
 // The rules of the sign-in, contact and saved place forms.
 
 import type { TFunction } from 'i18next';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { countCodePoints } from '../validation';
 import { isValidPhoneNumber } from './phoneNumbers';
@@ -30,19 +30,19 @@ function createLineSchema(
 ) {
   return z
     .string()
-    .overwrite(normalizeLine)
-    .min(1, { error: requiredMessage, abort: true })
-    .refine(text => countCodePoints(text) <= maxLength, {
-      error: t('profile.tooLong', { maxLength }),
-      abort: true,
-    });
+    .transform(normalizeLine)
+    .refine(text => text !== '', requiredMessage)
+    .refine(
+      text => countCodePoints(text) <= maxLength,
+      t('profile.tooLong', { maxLength })
+    );
 }
 
 export function createEmailSchema(t: TFunction) {
   return z.object({
     email: createLineSchema(t, MAX_LENGTHS.email, t('auth.email.required'))
-      .toLowerCase()
-      .regex(EMAIL_PATTERN, t('auth.email.invalid')),
+      .refine(email => EMAIL_PATTERN.test(email), t('auth.email.invalid'))
+      .transform(email => email.toLowerCase()),
   });
 }
 
