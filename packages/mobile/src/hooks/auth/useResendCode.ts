@@ -13,21 +13,27 @@ const RESEND_DELAY_MS = 30_000;
 export function useResendCode(email: string, onSent: () => void) {
   const request = useRequestCode();
   const getServerTime = useAppStore('connection', state => state.getServerTime);
-  const [resendTime, setResendTime] = useState(
-    () => getServerTime() + RESEND_DELAY_MS
-  );
-  const serverTime = useServerTime();
+  const [countdown, setCountdown] = useState(() => ({
+    startTime: getServerTime(),
+    durationMs: RESEND_DELAY_MS,
+  }));
+  // The ticking time is up to a second old when a countdown starts.
+  const elapsedMs = Math.max(useServerTime() - countdown.startTime, 0);
+
+  function startCountdown(durationMs: number) {
+    setCountdown({ startTime: getServerTime(), durationMs });
+  }
 
   function resendCode() {
     request.mutate(email, {
       onSuccess() {
-        setResendTime(getServerTime() + RESEND_DELAY_MS);
+        startCountdown(RESEND_DELAY_MS);
         onSent();
       },
       onError(error) {
         if (hasErrorCode(error, 'rate_limited') && !error.body.reason) {
           const { retryAfterSeconds = 0 } = error.body;
-          setResendTime(getServerTime() + retryAfterSeconds * 1000);
+          startCountdown(retryAfterSeconds * 1000);
         }
       },
     });
@@ -35,8 +41,7 @@ export function useResendCode(email: string, onSent: () => void) {
 
   return {
     resendCode,
-    // `serverTime` is up to one tick old when a countdown starts.
-    remainingMs: Math.min(resendTime - serverTime, RESEND_DELAY_MS),
+    remainingMs: countdown.durationMs - elapsedMs,
     isSending: request.isPending,
     isSent: request.isSuccess,
     error: request.error,

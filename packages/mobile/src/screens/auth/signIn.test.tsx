@@ -189,6 +189,19 @@ describe('the code screen', () => {
     expect(backend.getRequests('POST /auth/code')).toHaveLength(2);
   });
 
+  test('a refused resend counts down the server’s delay', async () => {
+    const { backend } = await renderCodeScreen();
+    await advanceTime(30_000);
+    backend.failRoute('POST /auth/code', 429, {
+      code: 'rate_limited',
+      retryAfterSeconds: 45,
+    });
+
+    await pressControl('Send a new code');
+
+    expect(screen.getByText(/new code in 0:45/)).toBeOnTheScreen();
+  });
+
   test('the countdown follows the server’s clock', async () => {
     const { backend, context } = await renderCodeScreen();
 
