@@ -19,7 +19,6 @@ export function OfflineBookingNotice() {
         iconTone="warning"
         title={t('booking.offline.title')}
         subtitle={t('booking.offline.message', { phone })}
-        hasChevron
         onPress={callSupport}
       />
     </ListGroup>

@@ -103,7 +103,7 @@ export const booking: typeof english = {
   },
   offers: {
     title: 'Angebote',
-    validFor: 'Noch {{countdown}} gültig',
+    validFor: 'Gilt noch {{countdown}}',
     searching: 'Suche läuft …',
     locating: 'Ortung läuft …',
     passengers: 'Personen',
@@ -130,7 +130,7 @@ export const booking: typeof english = {
   },
   offline: {
     title: 'Buchen geht nur online',
-    message: 'Hilfe unter {{phone}}.',
+    message: 'Hilfe unter {{phone}}',
   },
   needs: {
     title: 'Mobilitäts\u00adbedarf',

@@ -126,7 +126,7 @@ export const booking = {
   },
   offline: {
     title: 'Booking needs a connection',
-    message: 'For help, call {{phone}}.',
+    message: 'For help, call {{phone}}',
   },
   needs: {
     title: 'Mobility needs',
