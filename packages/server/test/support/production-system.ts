@@ -1,16 +1,12 @@
 // The production entry point as child processes, on system time. The stand-ins
 // run in the test's process, so they survive a killed server.
-import { type ChildProcess, spawn } from 'node:child_process';
-import { once } from 'node:events';
-import { fileURLToPath } from 'node:url';
-import getPort from 'get-port';
 import {
   createDatabaseIfMissing,
   dropDatabase,
 } from '../../dev/database-admin.js';
 import { DEFAULT_ENVIRONMENT } from '../../dev/default-environment.js';
-import { LOOPBACK_HOST } from '../../dev/loopback-server.js';
 import { chooseSampleAddresses } from '../../dev/sample-addresses.js';
+import { type ServerProcess, spawnServer } from '../../dev/server-process.js';
 import { startStandIns } from '../../dev/stand-ins/start-stand-ins.js';
 import { AreaService } from '../../src/area/area.service.js';
 import { SystemClock } from '../../src/common/clock.js';
@@ -19,26 +15,12 @@ import { runMigrations } from '../../src/database/run-migrations.js';
 import { RoutingService } from '../../src/routing/routing.service.js';
 import { createRiderFactory } from './rider-factory.js';
 import { createTestDatabaseUrl } from './test-database.js';
-import { waitUntil } from './wait-until.js';
 
-const PACKAGE_DIRECTORY = fileURLToPath(new URL('../..', import.meta.url));
 const NODE_ARGUMENTS = [
   '--import',
   '@swc-node/register/esm-register',
   'src/main.ts',
 ];
-const START_TIMEOUT_MS = 50_000;
-
-function hasExited(child: ChildProcess): boolean {
-  return child.exitCode !== null || child.signalCode !== null;
-}
-
-async function killProcess(child: ChildProcess): Promise<void> {
-  if (!hasExited(child)) {
-    child.kill('SIGKILL');
-    await once(child, 'exit');
-  }
-}
 
 export async function startProductionSystem(environment: Environment = {}) {
   const databaseUrl = createTestDatabaseUrl();
@@ -51,31 +33,19 @@ export async function startProductionSystem(environment: Environment = {}) {
   const addresses = chooseSampleAddresses(area, routing);
   const standIns = await startStandIns(routing, clock);
   standIns.dispatch.settings.simulationMode = 'manual';
-  const children: ChildProcess[] = [];
+  const servers: ServerProcess[] = [];
 
   /** Starts one more instance, which then receives dispatch's webhooks. */
   async function startServer() {
-    const port = await getPort({ host: LOOPBACK_HOST });
-    const url = `http://${LOOPBACK_HOST}:${port}`;
-    const child = spawn(process.execPath, NODE_ARGUMENTS, {
-      cwd: PACKAGE_DIRECTORY,
-      env: {
-        ...DEFAULT_ENVIRONMENT,
-        ...standIns.environment,
-        ...environment,
-        DATABASE_URL: databaseUrl,
-        PORT: String(port),
-      },
-      stdio: ['ignore', 'ignore', 'inherit'],
+    const server = await spawnServer(NODE_ARGUMENTS, {
+      ...DEFAULT_ENVIRONMENT,
+      ...standIns.environment,
+      ...environment,
+      DATABASE_URL: databaseUrl,
     });
-    children.push(child);
-    await waitUntil(async () => {
-      if (hasExited(child)) {
-        throw new Error(`The server exited with code ${child.exitCode}`);
-      }
-      const response = await fetch(`${url}/health`).catch(() => undefined);
-      return response?.ok;
-    }, START_TIMEOUT_MS);
+    servers.push(server);
+    await server.waitUntilHealthy();
+    const { url, killProcess } = server;
     standIns.dispatch.webhooks.serverUrl = url;
     return {
       url,
@@ -86,7 +56,7 @@ export async function startProductionSystem(environment: Environment = {}) {
         clock,
         inbox: standIns.inbox,
       }),
-      killProcess: () => killProcess(child),
+      killProcess,
     };
   }
 
@@ -95,7 +65,7 @@ export async function startProductionSystem(environment: Environment = {}) {
     databaseUrl,
     startServer,
     async stop(): Promise<void> {
-      await Promise.all(children.map(killProcess));
+      await Promise.all(servers.map(server => server.killProcess()));
       await standIns.stopServers();
       await dropDatabase(databaseUrl);
     },

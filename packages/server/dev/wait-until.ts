@@ -1,7 +1,7 @@
 // Polls for a condition, with a timeout.
 import { setTimeout } from 'node:timers/promises';
 
-const TIMEOUT_MS = 120_000;
+const TIMEOUT_MS = 50_000;
 const POLL_INTERVAL_MS = 20;
 
 /** `description` completes the sentence "Timed out waiting until ...". */
