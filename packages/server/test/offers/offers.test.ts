@@ -65,7 +65,7 @@ test('the vehicle is described in the language of the request', async () => {
   const { body } = await system.guest
     .requestOffers()
     .set('Accept-Language', 'en');
-  expect(body[0].vehicleDescription).toMatch(/^White/);
+  expect(body[0].vehicleDescription).toMatch(/^Blue /);
 });
 
 test('dispatch receives three stops at each end, nearest first', async () => {
