@@ -14,7 +14,7 @@ import { useVehiclePosition } from './useVehicleTrack';
 import type { WalkGuidance } from './useWalkGuidance';
 
 const MIN_APPROACH_RADIUS_M = 256;
-const PADDING_SHARE = 0.12;
+const PADDING_SHARES = { side: 0.12, top: 0.2 };
 
 export function useRideFocus(ride: Ride, guidance: WalkGuidance): MapFocus {
   const phase = getRidePhase(ride);
@@ -54,10 +54,13 @@ function getPaddedCorners(coordinates: Coordinate[]): Coordinate[] {
   const lngs = coordinates.map(({ lng }) => lng);
   const [south, north] = [Math.min(...lats), Math.max(...lats)];
   const [west, east] = [Math.min(...lngs), Math.max(...lngs)];
-  const sidePadding = (east - west) * PADDING_SHARE;
+  const sidePadding = (east - west) * PADDING_SHARES.side;
   return [
     { lat: south, lng: west - sidePadding },
-    { lat: north + (north - south) * PADDING_SHARE, lng: east + sidePadding },
+    {
+      lat: north + (north - south) * PADDING_SHARES.top,
+      lng: east + sidePadding,
+    },
   ];
 }
 
