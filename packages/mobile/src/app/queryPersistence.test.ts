@@ -10,6 +10,7 @@ import { createAppContext } from './createAppContext';
 function setUpCache() {
   const platform = createFakePlatform(new FakeBackend());
   return {
+    storage: platform.storage,
     queryClient: createAppContext(platform).queryClient,
     restoreCache: () => createAppContext(platform).queryClient,
   };
@@ -55,4 +56,26 @@ test('the ten most recently updated rides are kept', () => {
   const restoredCache = restoreCache();
   expect(restoredCache.getQueryData(queryKeys.ride('ride-1'))).toBeUndefined();
   expect(restoredCache.getQueryData(queryKeys.ride('ride-2'))).toBeDefined();
+});
+
+test('an active ride is kept however many past rides are opened after it', () => {
+  const { queryClient, restoreCache } = setUpCache();
+  const queryKey = queryKeys.ride('active-ride');
+  queryClient.setQueryData(queryKey, createBookedRide(), { updatedAt: 1 });
+
+  for (let index = 1; index <= 10; index++) {
+    cacheRide(queryClient, createCompletedRide({ id: `ride-${index}` }));
+  }
+
+  expect(restoreCache().getQueryData(queryKey)).toBeDefined();
+});
+
+test('queries of an unknown format version are not restored', () => {
+  const { storage, queryClient, restoreCache } = setUpCache();
+  const ride = cacheRide(queryClient, createBookedRide());
+  const stored = JSON.parse(storage.getItem('queries.ride'));
+
+  storage.setItem('queries.ride', JSON.stringify({ ...stored, version: 999 }));
+
+  expect(restoreCache().getQueryData(queryKeys.ride(ride.id))).toBeUndefined();
 });

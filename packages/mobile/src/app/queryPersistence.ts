@@ -2,13 +2,16 @@
 
 import {
   dehydrate,
-  hydrate,
   type DehydratedState,
+  hydrate,
+  type Query,
   type QueryClient,
 } from '@tanstack/react-query';
 
+import { isRideActive } from '../helpers/rideStates';
 import type { KeyValueStorage } from '../platform/types';
 import { PERSISTED_QUERY_ROOTS } from '../services/queryKeys';
+import type { Ride } from '../services/types';
 import { STORAGE_FORMAT_VERSION } from '../stores/persistedStore';
 
 /** Bounds the number of stored rides and receipts. */
@@ -25,8 +28,9 @@ export function restoreQueries(
 ) {
   for (const root of PERSISTED_QUERY_ROOTS) {
     const json = storage.getItem(getStorageKey(root));
-    if (json) {
-      hydrate(queryClient, (JSON.parse(json) as StoredQueries).state);
+    const stored = json ? (JSON.parse(json) as StoredQueries) : null;
+    if (stored?.version === STORAGE_FORMAT_VERSION) {
+      hydrate(queryClient, stored.state);
     }
   }
   // Restored data is shown at once, and refreshed when a screen uses it.
@@ -59,18 +63,16 @@ function dehydrateRoot(
   queryClient: QueryClient,
   root: string
 ): DehydratedState {
-  const newestQueries = queryClient
+  const keptQueries = queryClient
     .getQueryCache()
     .findAll({
       queryKey: [root],
       predicate: query => query.state.data !== undefined,
     })
-    .sort(
-      (first, second) => second.state.dataUpdatedAt - first.state.dataUpdatedAt
-    )
+    .sort((first, second) => getPriority(second) - getPriority(first))
     .slice(0, MAX_QUERY_COUNT_PER_ROOT);
   const { queries } = dehydrate(queryClient, {
-    shouldDehydrateQuery: query => newestQueries.includes(query),
+    shouldDehydrateQuery: query => keptQueries.includes(query),
   });
   // The data outlives a failed refresh, but the failure must not.
   return {
@@ -85,6 +87,13 @@ function dehydrateRoot(
       },
     })),
   };
+}
+
+/** Newer data ranks higher, and an active ride highest. */
+function getPriority({ queryKey, state }: Query): number {
+  return queryKey[0] === 'ride' && isRideActive(state.data as Ride)
+    ? Number.MAX_SAFE_INTEGER
+    : state.dataUpdatedAt;
 }
 
 function getStorageKey(root: string): string {

@@ -8,7 +8,7 @@ import {
 } from '../../dev/fixtures';
 import { FakeMap } from '../../dev/stand-ins/FakeMap';
 import { prepareScenario } from '../../dev/stand-ins/prepareScenario';
-import { getUser } from '../services/users';
+import { getUser, updateUser } from '../services/users';
 import { createAppContext } from './createAppContext';
 import {
   endSession,
@@ -129,4 +129,36 @@ test('another rider does not inherit a queued rating', async () => {
   });
 
   expect(context.stores.ratingQueue.getState().ratings).toEqual([]);
+});
+
+test('a response that arrives after signing out is discarded', async () => {
+  const { backend, context } = await setUpApp();
+  backend.setHandler('PATCH /me', async () => {
+    await endSession(context);
+    return createUser();
+  });
+
+  await expect(
+    updateUser(context.api, { language: 'de' })
+  ).rejects.toMatchObject({
+    body: { code: 'unauthorized' },
+  });
+});
+
+test('signing out dismisses the banner', async () => {
+  const { context } = await setUpApp();
+  context.stores.banner.getState().showBanner({ title: 'New arrival time' });
+
+  await endSession(context);
+
+  expect(context.stores.banner.getState().banner).toBeNull();
+});
+
+test('signing out removes the token even if cancelling notifications fails', async () => {
+  const { platform, context } = await setUpApp();
+  platform.notifications.cancelAll = () => Promise.reject(new Error('Failure'));
+
+  await endSession(context);
+
+  expect(await platform.secureStorage.getItem('sessionToken')).toBeNull();
 });

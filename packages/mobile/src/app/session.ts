@@ -62,11 +62,16 @@ export async function endSession(context: AppContext) {
   clearServerData(context);
   clearLocalData(context);
   resetStore(context.stores.tripDraft);
-  await context.platform.notifications.cancelAll();
-  await context.platform.secureStorage.removeItem(TOKEN_KEY);
+  const { notifications, secureStorage, crashReporter } = context.platform;
+  // A token that cannot be removed now is removed at the next launch.
+  await Promise.all([
+    notifications.cancelAll(),
+    secureStorage.removeItem(TOKEN_KEY),
+  ]).catch(error => crashReporter.reportError(error));
 }
 
 function clearServerData({ queryClient, stores }: AppContext) {
+  resetStore(stores.banner);
   resetStore(stores.currentRide);
   queryClient.removeQueries({
     predicate: ({ queryKey }) =>

@@ -6,19 +6,20 @@ import { useEffect } from 'react';
 import { useAppStore } from './useAppContext';
 import { useIsForeground } from './useIsForeground';
 
-/** Does nothing until the rider has granted the permission once. */
+/**
+ * Does nothing until the rider has answered the permission prompt. It also
+ * watches after a refusal, to notice access that was granted in Settings.
+ */
 export function useLocationWatch(isNeeded = true) {
-  const isGranted = useAppStore(
-    'location',
-    state => state.permission === 'granted'
-  );
+  const permission = useAppStore('location', state => state.permission);
   const watchPosition = useAppStore('location', state => state.watchPosition);
   const isFocused = useIsFocused();
   const isForeground = useIsForeground();
-  const isWatching = isNeeded && isGranted && isFocused && isForeground;
+  const isActive = isNeeded && isFocused && isForeground;
 
   useEffect(
-    () => (isWatching ? watchPosition() : undefined),
-    [isWatching, watchPosition]
+    () =>
+      isActive && permission !== 'undetermined' ? watchPosition() : undefined,
+    [isActive, permission, watchPosition]
   );
 }

@@ -35,7 +35,7 @@ export type GeolocationFailure = 'denied' | 'unavailable';
 export interface Geolocation {
   /** Shows the system prompt, unless the rider has answered it for good. */
   requestPermission(): Promise<'granted' | 'denied'>;
-  /** Call only after `requestPermission` has returned `granted` once. */
+  /** Call only after `requestPermission` has been answered once. */
   watchPosition(
     onPosition: (coordinate: Coordinate) => void,
     onFailure: (failure: GeolocationFailure) => void

@@ -50,7 +50,14 @@ export function createApiClient(options: ApiClientOptions): ApiClient {
     }
 
     options.onServerTime(serverTime);
-    if (response.status === 401 && token && token === options.getToken()) {
+    // A late body would put a signed-out rider's data back into the cache.
+    if (token && token !== options.getToken() && response.status !== 204) {
+      throw new ApiError(401, {
+        code: 'unauthorized',
+        message: 'The session ended before the response arrived.',
+      });
+    }
+    if (token && response.status === 401) {
       options.onUnauthorized();
     }
     return response;

@@ -9,9 +9,12 @@ import type {
 } from '../platform/types';
 import { createPersistedStore } from './persistedStore';
 
+/** After a longer pause in watching, the rider may be somewhere else. */
+export const MAX_WATCH_PAUSE_MS = 60_000;
+
 export interface LocationState {
   permission: PermissionStatus;
-  /** Never stored; null until the first fix and after a failure. */
+  /** Never stored; null before a fix, after a failure and when outdated. */
   coordinate: Coordinate | null;
   /** Permission is granted, but the phone cannot determine a position. */
   isUnavailable: boolean;
@@ -23,6 +26,8 @@ export function createLocationStore(
   storage: KeyValueStorage,
   geolocation: Geolocation
 ) {
+  let lastStopTime = Date.now();
+
   return createPersistedStore<LocationState>(
     {
       storage,
@@ -38,16 +43,25 @@ export function createLocationStore(
         set({ permission });
         return permission;
       },
-      watchPosition: () =>
-        geolocation.watchPosition(
-          coordinate => set({ coordinate, isUnavailable: false }),
+      watchPosition() {
+        if (Date.now() - lastStopTime > MAX_WATCH_PAUSE_MS) {
+          set({ coordinate: null, isUnavailable: false });
+        }
+        const stopWatch = geolocation.watchPosition(
+          coordinate =>
+            set({ coordinate, permission: 'granted', isUnavailable: false }),
           failure =>
             set(
               failure === 'denied'
                 ? { coordinate: null, permission: 'denied' }
                 : { coordinate: null, isUnavailable: true }
             )
-        ),
+        );
+        return () => {
+          lastStopTime = Date.now();
+          stopWatch();
+        };
+      },
     })
   );
 }

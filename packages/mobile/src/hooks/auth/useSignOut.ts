@@ -10,8 +10,6 @@ export function useSignOut(): () => Promise<void> {
     // The request reads the token as it starts, and is not awaited: if it
     // fails, the server's session expires unused.
     deleteSession(context.api).catch(() => undefined);
-    await endSession(context).catch((error: unknown) =>
-      context.platform.crashReporter.reportError(error)
-    );
+    await endSession(context);
   };
 }

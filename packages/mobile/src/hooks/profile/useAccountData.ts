@@ -25,13 +25,13 @@ export function useDeleteAccount() {
   const context = useAppContext();
   return useMutation({
     mutationFn: () => deleteUser(context.api),
-    onSuccess() {
+    async onSuccess() {
+      await endSession(context);
       context.stores.banner.getState().showBanner({
         tone: 'success',
         icon: CircleCheck,
         title: t('profile.account.deleted'),
       });
-      return endSession(context);
     },
   });
 }
