@@ -31,7 +31,7 @@ test('acceptance check 11: offline rating', async ({ page, phone, rider }) => {
   await phone.setOffline(true);
   await page.getByRole('button', { name: 'Send rating' }).click();
   await expect(
-    page.getByText("Will be sent when you're back online")
+    page.getByText('Will be sent when you’re back online')
   ).toBeVisible();
   expect((await rider.getNewestRide()).rating).toBeNull();
 

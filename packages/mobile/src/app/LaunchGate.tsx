@@ -6,6 +6,7 @@ import { useAppContext, useAppStore } from '../hooks/useAppContext';
 import { AreaContext, useAreaQuery } from '../hooks/useArea';
 import { useConnectionMonitor } from '../hooks/useConnectionMonitor';
 import { LaunchScreen } from '../screens/app/LaunchScreen';
+import { getQueryError } from '../services/errors';
 import { restoreSession } from './session';
 
 type LaunchGateProps = {
@@ -15,7 +16,8 @@ type LaunchGateProps = {
 export function LaunchGate({ children }: LaunchGateProps) {
   const context = useAppContext();
   const isRestored = useAppStore('session', state => state.isRestored);
-  const { data: area, error, refetch } = useAreaQuery();
+  const areaQuery = useAreaQuery();
+  const area = areaQuery.data;
   useConnectionMonitor();
 
   useEffect(() => {
@@ -25,7 +27,12 @@ export function LaunchGate({ children }: LaunchGateProps) {
   }, [context, isRestored]);
 
   if (!isRestored || !area) {
-    return <LaunchScreen error={error} onRetry={refetch} />;
+    return (
+      <LaunchScreen
+        error={getQueryError(areaQuery)}
+        onRetry={areaQuery.refetch}
+      />
+    );
   }
   return <AreaContext value={area}>{children}</AreaContext>;
 }

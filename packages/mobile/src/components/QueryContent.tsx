@@ -2,17 +2,12 @@
 
 import type { ReactNode } from 'react';
 
-import { NetworkError } from '../services/errors';
+import { getQueryError, type QueryFailure } from '../services/errors';
 import { ErrorState } from './ErrorState';
 import { Skeleton } from './Skeleton';
 
 type QueryContentProps<Data> = {
-  query: {
-    data: Data | undefined;
-    error: Error | null;
-    failureReason: Error | null;
-    refetch: () => unknown;
-  };
+  query: QueryFailure & { data: Data | undefined; refetch: () => unknown };
   skeletonShape?: 'rows' | 'cards';
   isCompact?: boolean;
   children: (data: Data) => ReactNode;
@@ -28,11 +23,7 @@ export function QueryContent<Data>({
     return children(query.data);
   }
 
-  // Being offline is shown at once; the query goes on retrying meanwhile.
-  const error =
-    query.failureReason instanceof NetworkError
-      ? query.failureReason
-      : query.error;
+  const error = getQueryError(query);
   if (error) {
     return (
       <ErrorState error={error} onRetry={query.refetch} isCompact={isCompact} />

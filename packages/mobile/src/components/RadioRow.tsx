@@ -11,19 +11,21 @@ type RadioRowProps = ListRowProps & {
 };
 
 export function RadioRow({ isSelected, ...props }: RadioRowProps) {
-  const { colors } = useTheme();
   return (
     <ListRow
       role="radio"
       aria-checked={isSelected}
-      indicator={
-        isSelected ? (
-          <CircleCheck size={22} color={colors.accent} />
-        ) : (
-          <Circle size={22} color={colors.control} />
-        )
-      }
+      indicator={<RadioIcon isSelected={isSelected} />}
       {...props}
     />
+  );
+}
+
+export function RadioIcon({ isSelected }: Pick<RadioRowProps, 'isSelected'>) {
+  const { colors } = useTheme();
+  return isSelected ? (
+    <CircleCheck size={22} color={colors.accent} />
+  ) : (
+    <Circle size={22} color={colors.control} />
   );
 }

@@ -1,4 +1,4 @@
-// Connects zod schemas to Formik.
+// What forms share: validation with zod schemas, and reading typed text.
 
 import { setIn, type FormikErrors } from 'formik';
 import type { ZodType, ZodTypeDef } from 'zod/v3';
@@ -19,4 +19,8 @@ export function createValidator<Values>(
 /** The length that the server counts, in which an emoji is one character. */
 export function countCodePoints(text: string): number {
   return Array.from(text).length;
+}
+
+export function extractDigits(text: string): string {
+  return text.replace(/\D/g, '');
 }

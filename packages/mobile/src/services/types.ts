@@ -18,7 +18,6 @@ export type Rating = Schemas['Rating'];
 export type Receipt = Schemas['Receipt'];
 export type Ride = Schemas['Ride'];
 export type RideEvent = Schemas['RideEvent'];
-export type RidePage = Schemas['RidePage'];
 export type RideStreamMessage = Schemas['RideStreamMessage'];
 export type SavedPlace = Schemas['SavedPlace'];
 export type ServiceArea = Schemas['ServiceArea'];

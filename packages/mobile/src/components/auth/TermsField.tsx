@@ -7,9 +7,9 @@ import { View } from 'react-native';
 
 import { createStylesHook, sizes, spacing, useTheme } from '../../theme';
 import { AppText } from '../AppText';
+import { LegalPageRow } from '../LegalPageRow';
 import { ListGroup } from '../ListGroup';
 import { Notice } from '../Notice';
-import { LegalPageRow } from '../profile/LegalPageRow';
 import { Touchable } from '../Touchable';
 
 export function TermsField() {

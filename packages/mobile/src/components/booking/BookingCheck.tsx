@@ -4,8 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 
 import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { useCallSupport } from '../../hooks/useCallSupport';
-import { useSupportPhone } from '../../hooks/useSupportPhone';
+import { useSupportContact } from '../../hooks/useSupportContact';
 import { useTheme } from '../../theme';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
@@ -15,8 +14,7 @@ import { Screen } from '../Screen';
 export function BookingCheck() {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const phone = useSupportPhone();
-  const callSupport = useCallSupport();
+  const { phone, callSupport } = useSupportContact();
   useAnnouncement(t('payment.checking.title'));
 
   return (

@@ -2,20 +2,21 @@
 
 import { useFormikContext } from 'formik';
 import CreditCard from 'lucide-react-native/icons/credit-card';
-import { useEffect, useEffectEvent, useRef } from 'react';
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View, type TextInput } from 'react-native';
 
 import {
   detectCardType,
-  extractDigits,
   formatCardNumber,
   formatExpiry,
   MAX_HOLDER_NAME_LENGTH,
   type CardFormValues,
 } from '../../helpers/booking/cardForm';
-import { useIsNarrow } from '../../hooks/booking/useIsNarrow';
+import { extractDigits } from '../../helpers/validation';
+import { useInvalidFieldFocus } from '../../hooks/useInvalidFieldFocus';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { spacing, useTheme } from '../../theme';
 import { AppText } from '../AppText';
 import { FormField } from '../FormField';
@@ -24,8 +25,7 @@ const MAX_CVC_LENGTH = 4;
 
 export function CardFields() {
   const { t } = useTranslation();
-  const { values, errors, submitCount, isSubmitting, submitForm } =
-    useFormikContext<CardFormValues>();
+  const { values, submitForm } = useFormikContext<CardFormValues>();
   const isLargeText = useIsLargeText();
   const isNarrow = useIsNarrow();
   const numberInput = useRef<TextInput>(null);
@@ -33,21 +33,12 @@ export function CardFields() {
   const cvcInput = useRef<TextInput>(null);
   const holderNameInput = useRef<TextInput>(null);
 
-  // Focus scrolls to the error, which may be off screen.
-  const focusFirstInvalidField = useEffectEvent(() => {
-    const invalidInputs = [
-      errors.cardNumber && numberInput,
-      errors.expiry && expiryInput,
-      errors.cvc && cvcInput,
-      errors.holderName && holderNameInput,
-    ].filter(input => typeof input === 'object');
-    invalidInputs[0]?.current?.focus();
+  useInvalidFieldFocus({
+    cardNumber: numberInput,
+    expiry: expiryInput,
+    cvc: cvcInput,
+    holderName: holderNameInput,
   });
-  useEffect(() => {
-    if (submitCount > 0 && !isSubmitting) {
-      focusFirstInvalidField();
-    }
-  }, [submitCount, isSubmitting]);
 
   return (
     <>

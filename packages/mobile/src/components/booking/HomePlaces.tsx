@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { convertSavedPlace } from '../../helpers/booking/tripEnds';
+import type { ShortcutKind } from '../../helpers/savedPlaces';
 import { useRecentPlaces } from '../../hooks/booking/useRecentPlaces';
 import { useIsSignedIn } from '../../hooks/useAppContext';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
@@ -16,8 +17,8 @@ import { AppText } from '../AppText';
 import { Divider } from '../Divider';
 import { IconCircle } from '../IconCircle';
 import { ListRow } from '../ListRow';
+import { SAVED_PLACE_ICONS } from '../placeIcons';
 import { Touchable } from '../Touchable';
-import { SAVED_PLACE_ICONS } from './placeIcons';
 import { RecentPlaceRows } from './RecentPlaceRows';
 
 type HomePlacesProps = {
@@ -60,7 +61,7 @@ export function HomePlaces({ recentPlaceCount, onSelect }: HomePlacesProps) {
 }
 
 type ShortcutProps = {
-  kind: 'home' | 'work';
+  kind: ShortcutKind;
   onSelect: (place: TripEnd) => unknown;
 };
 

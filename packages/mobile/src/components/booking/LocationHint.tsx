@@ -7,11 +7,9 @@ import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import { useTranslation } from 'react-i18next';
 
 import { isInsideArea } from '../../helpers/geometry';
-import {
-  useRequestLocation,
-  useRiderLocation,
-} from '../../hooks/booking/useRiderLocation';
+import { useRiderLocation } from '../../hooks/booking/useRiderLocation';
 import { useArea } from '../../hooks/useArea';
+import { useRequestLocation } from '../../hooks/useRequestLocation';
 import { ListGroup } from '../ListGroup';
 import { ListRow } from '../ListRow';
 

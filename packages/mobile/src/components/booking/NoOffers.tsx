@@ -12,10 +12,6 @@ import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import {
-  isStepFree,
-  listVehicleNeeds,
-} from '../../helpers/booking/mobilityNeeds';
 import type { TripProblem } from '../../helpers/booking/tripEnds';
 import {
   describeServicePause,
@@ -23,12 +19,12 @@ import {
   parseTripProblem,
 } from '../../helpers/booking/tripProblems';
 import { getErrorMessage } from '../../helpers/errorMessages';
+import { isStepFree, listVehicleNeeds } from '../../helpers/mobilityNeeds';
 import { useTripOptions } from '../../hooks/booking/useTripOptions';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useArea } from '../../hooks/useArea';
-import { useCallSupport } from '../../hooks/useCallSupport';
 import { useFormatter } from '../../hooks/useFormatter';
-import { useSupportPhone } from '../../hooks/useSupportPhone';
+import { useSupportContact } from '../../hooks/useSupportContact';
 import { hasErrorCode, NetworkError } from '../../services/errors';
 import type { TripEndRole } from '../../stores/tripDraftStore';
 import { Button } from '../Button';
@@ -61,8 +57,7 @@ export function NoOffers({
   const navigation = useNavigation();
   const formatter = useFormatter();
   const area = useArea();
-  const phone = useSupportPhone();
-  const callSupport = useCallSupport();
+  const { phone, callSupport } = useSupportContact();
   const { mobilityNeeds } = useTripOptions();
   const retryAction = {
     label: t('common.retry'),

@@ -9,8 +9,8 @@ import {
   getFinalArrival,
 } from '../../helpers/booking/itinerary';
 import { getMinutesBetween } from '../../helpers/time';
-import { useIsNarrow } from '../../hooks/booking/useIsNarrow';
 import { useFormatter } from '../../hooks/useFormatter';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { useServerTime } from '../../hooks/useServerTime';
 import type { Offer } from '../../services/types';
 import { spacing } from '../../theme';

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { listMobilityNeeds } from '../../helpers/booking/mobilityNeeds';
+import { listMobilityNeeds } from '../../helpers/mobilityNeeds';
 import { useTripOptions } from '../../hooks/booking/useTripOptions';
 import { spacing } from '../../theme';
 import { AppText } from '../AppText';

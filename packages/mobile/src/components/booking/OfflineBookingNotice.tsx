@@ -3,15 +3,13 @@
 import Phone from 'lucide-react-native/icons/phone';
 import { useTranslation } from 'react-i18next';
 
-import { useCallSupport } from '../../hooks/useCallSupport';
-import { useSupportPhone } from '../../hooks/useSupportPhone';
+import { useSupportContact } from '../../hooks/useSupportContact';
 import { ListGroup } from '../ListGroup';
 import { ListRow } from '../ListRow';
 
 export function OfflineBookingNotice() {
   const { t } = useTranslation();
-  const phone = useSupportPhone();
-  const callSupport = useCallSupport();
+  const { phone, callSupport } = useSupportContact();
   return (
     <ListGroup>
       <ListRow

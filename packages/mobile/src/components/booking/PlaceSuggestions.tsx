@@ -5,6 +5,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import Search from 'lucide-react-native/icons/search';
 import { useTranslation } from 'react-i18next';
 
+import { listMissingShortcuts } from '../../helpers/savedPlaces';
 import { useRecentPlaces } from '../../hooks/booking/useRecentPlaces';
 import { useArea } from '../../hooks/useArea';
 import type { SavedPlace } from '../../services/types';
@@ -14,8 +15,6 @@ import { ListRow } from '../ListRow';
 import { PlaceSection } from './PlaceSection';
 import { RecentPlaceRows } from './RecentPlaceRows';
 import { SavedPlaceRows } from './SavedPlaceRows';
-
-const SHORTCUT_KINDS = ['home', 'work'] as const;
 
 type PlaceSuggestionsProps = {
   /** Undefined leaves out the section of saved places. */
@@ -70,9 +69,7 @@ type AddShortcutRowProps = {
 function AddShortcutRow({ savedPlaces }: AddShortcutRowProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const [missingKind, otherMissingKind] = SHORTCUT_KINDS.filter(
-    kind => !savedPlaces.some(place => place.kind === kind)
-  );
+  const [missingKind, otherMissingKind] = listMissingShortcuts(savedPlaces);
 
   if (!missingKind) {
     return null;

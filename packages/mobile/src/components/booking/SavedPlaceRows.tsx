@@ -3,7 +3,7 @@
 import { convertSavedPlace } from '../../helpers/booking/tripEnds';
 import type { SavedPlace } from '../../services/types';
 import type { TripEnd } from '../../stores/tripDraftStore';
-import { SAVED_PLACE_ICONS } from './placeIcons';
+import { SAVED_PLACE_ICONS } from '../placeIcons';
 import { PlaceRow } from './PlaceRow';
 
 type SavedPlaceRowsProps = {

@@ -6,7 +6,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { listMobilityNeeds } from '../../helpers/booking/mobilityNeeds';
+import { listMobilityNeeds } from '../../helpers/mobilityNeeds';
 import { useTripOptions } from '../../hooks/booking/useTripOptions';
 import { useArea } from '../../hooks/useArea';
 import type { MobilityNeeds } from '../../services/types';
@@ -15,9 +15,9 @@ import { AppText } from '../AppText';
 import { Button } from '../Button';
 import { DialogSheet } from '../DialogSheet';
 import { IconCircle } from '../IconCircle';
+import { MobilityNeedsFields } from '../MobilityNeedsFields';
+import { Stepper } from '../Stepper';
 import { Touchable } from '../Touchable';
-import { MobilityNeedsFields } from './MobilityNeedsFields';
-import { Stepper } from './Stepper';
 
 export function TripOptions() {
   const { t } = useTranslation();

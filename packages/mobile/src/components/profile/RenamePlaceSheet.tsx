@@ -9,7 +9,6 @@ import { useRenameSavedPlace } from '../../hooks/profile/useSavedPlaceChanges';
 import type { SavedPlace } from '../../services/types';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
-import { ConfirmSheet } from '../ConfirmSheet';
 import { DialogSheet } from '../DialogSheet';
 import { ErrorNotice } from '../ErrorNotice';
 import { PlaceLabelField } from './PlaceLabelField';
@@ -27,6 +26,28 @@ export function RenamePlaceSheet({ place, onClose }: RenamePlaceSheetProps) {
   );
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
 
+  const keepEditing = () => setIsConfirmingDiscard(false);
+
+  // Both variants share one modal: if two stacked modals unmount together,
+  // iOS may dismiss only the upper one, and the other then blocks the screen.
+  if (isConfirmingDiscard) {
+    return (
+      <DialogSheet
+        isVisible
+        title={t('common.discard.title')}
+        onClose={keepEditing}
+      >
+        <AppText color="secondaryText">{t('common.discard.message')}</AppText>
+        <Button
+          variant="destructive"
+          label={t('common.discard.confirm')}
+          onPress={onClose}
+        />
+        <Button label={t('common.discard.keep')} onPress={keepEditing} />
+      </DialogSheet>
+    );
+  }
+
   return (
     <DialogSheet
       isVisible
@@ -42,15 +63,6 @@ export function RenamePlaceSheet({ place, onClose }: RenamePlaceSheetProps) {
         label={t('common.save')}
         isLoading={form.isSubmitting}
         onPress={form.submitForm}
-      />
-      {/* Nested, because iOS presents a modal only from the topmost one. */}
-      <ConfirmSheet
-        isVisible={isConfirmingDiscard}
-        title={t('common.discard.title')}
-        message={t('common.discard.message')}
-        confirmButton={{ label: t('common.discard.confirm'), onPress: onClose }}
-        cancelLabel={t('common.discard.keep')}
-        onCancel={() => setIsConfirmingDiscard(false)}
       />
     </DialogSheet>
   );

@@ -5,23 +5,20 @@ import Accessibility from 'lucide-react-native/icons/accessibility';
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import CreditCard from 'lucide-react-native/icons/credit-card';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 
 import { formatCardBrand } from '../../helpers/cards';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { usePaymentMethods } from '../../hooks/usePaymentMethods';
 import { useSavedPlaces } from '../../hooks/useSavedPlaces';
 import { ListGroup } from '../ListGroup';
 import { ListRow } from '../ListRow';
-
-/** On a narrower screen, a card's brand would make the row's title wrap. */
-const MIN_WIDTH_FOR_BRAND = 360;
 
 export function RideSettingsGroup() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const placeCount = useSavedPlaces().data?.length;
   const card = usePaymentMethods().data?.find(({ isDefault }) => isDefault);
-  const hasRoomForBrand = useWindowDimensions().width >= MIN_WIDTH_FOR_BRAND;
+  const isNarrow = useIsNarrow();
 
   return (
     <ListGroup>
@@ -36,7 +33,7 @@ export function RideSettingsGroup() {
         icon={CreditCard}
         title={t('profile.paymentMethods.title')}
         value={
-          card && hasRoomForBrand
+          card && !isNarrow
             ? `${formatCardBrand(card.brand)} ${card.last4}`
             : card?.last4
         }

@@ -4,19 +4,14 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
 
+import { listMissingShortcuts } from '../../helpers/savedPlaces';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
 import type { SavedPlace } from '../../services/types';
 import { useTheme } from '../../theme';
-import { SAVED_PLACE_ICONS } from '../booking/placeIcons';
 import { ListGroup } from '../ListGroup';
 import { ListRow } from '../ListRow';
+import { SAVED_PLACE_ICONS } from '../placeIcons';
 import { DeleteButton } from './DeleteButton';
-
-export function listMissingKinds(places: SavedPlace[]) {
-  return (['home', 'work'] as const).filter(
-    kind => !places.some(place => place.kind === kind)
-  );
-}
 
 type SavedPlaceListProps = {
   places: SavedPlace[];
@@ -62,7 +57,7 @@ export function SavedPlaceList({
           }
         />
       ))}
-      {listMissingKinds(places).map(kind => (
+      {listMissingShortcuts(places).map(kind => (
         <ListRow
           key={kind}
           icon={SAVED_PLACE_ICONS[kind]}

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useRideCancellation } from '../../hooks/ride/useRideCancellation';
 import { useIsOnline } from '../../hooks/useAppContext';
 import { useFormatter } from '../../hooks/useFormatter';
-import { useSupportPhone } from '../../hooks/useSupportPhone';
+import { useSupportContact } from '../../hooks/useSupportContact';
 import type { Ride } from '../../services/types';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
@@ -22,7 +22,7 @@ type CancelRideButtonProps = {
 export function CancelRideButton({ ride }: CancelRideButtonProps) {
   const { t } = useTranslation();
   const { formatMoney } = useFormatter();
-  const phone = useSupportPhone();
+  const { phone } = useSupportContact();
   const isOnline = useIsOnline();
   const cancellation = useRideCancellation(ride);
 

@@ -4,7 +4,7 @@ import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import Star from 'lucide-react-native/icons/star';
 import { useTranslation } from 'react-i18next';
 
-import type { GivenRatingStatus } from '../../hooks/ride/useRatingStatus';
+import type { GivenRatingStatus } from '../../hooks/useRatingStatus';
 import { ListRow } from '../ListRow';
 import { Stars } from '../Stars';
 

@@ -3,8 +3,8 @@
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import { useTranslation } from 'react-i18next';
 
-import { useRequestLocation } from '../../hooks/booking/useRiderLocation';
 import { useAppStore } from '../../hooks/useAppContext';
+import { useRequestLocation } from '../../hooks/useRequestLocation';
 import { ListRow } from '../ListRow';
 
 export function LocationPromptRow() {

@@ -5,24 +5,20 @@ import Phone from 'lucide-react-native/icons/phone';
 import Repeat from 'lucide-react-native/icons/repeat';
 import Star from 'lucide-react-native/icons/star';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 
 import { isBeforeBoarding } from '../../helpers/ride/ridePhase';
 import { isRideActive } from '../../helpers/rideStates';
 import { useCloseRide } from '../../hooks/ride/useCloseRide';
-import { useRatingStatus } from '../../hooks/ride/useRatingStatus';
-import { useRepeatTrip } from '../../hooks/trips/useRepeatTrip';
 import { useIsOnline } from '../../hooks/useAppContext';
-import { useCallSupport } from '../../hooks/useCallSupport';
-import { useSupportPhone } from '../../hooks/useSupportPhone';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
+import { useRatingStatus } from '../../hooks/useRatingStatus';
+import { useRepeatTrip } from '../../hooks/useRepeatTrip';
+import { useSupportContact } from '../../hooks/useSupportContact';
 import type { Ride } from '../../services/types';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
 import { ButtonRow } from '../ButtonRow';
 import { CancelRideButton } from './CancelRideButton';
-
-/** On a narrower screen, the icon would push the two buttons onto two lines. */
-const MIN_WIDTH_FOR_ICON = 350;
 
 type RideActionsProps = {
   ride: Ride;
@@ -41,10 +37,9 @@ export function RideActions({ ride }: RideActionsProps) {
 
 function ActiveRideActions({ ride }: RideActionsProps) {
   const { t } = useTranslation();
-  const phone = useSupportPhone();
+  const { phone, callSupport } = useSupportContact();
   const isOnline = useIsOnline();
-  const callSupport = useCallSupport();
-  const { width } = useWindowDimensions();
+  const isNarrow = useIsNarrow();
   const canCancel = isBeforeBoarding(ride);
 
   return (
@@ -57,7 +52,7 @@ function ActiveRideActions({ ride }: RideActionsProps) {
       <ButtonRow>
         <Button
           variant="secondary"
-          icon={width < MIN_WIDTH_FOR_ICON ? undefined : Phone}
+          icon={isNarrow ? undefined : Phone}
           label={t('common.callSupport')}
           onPress={callSupport}
         />

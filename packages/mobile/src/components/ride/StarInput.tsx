@@ -1,12 +1,13 @@
 // Five stars to tap, which a screen reader adjusts as one control.
 
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, type AccessibilityActionEvent } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Animated, {
   useAnimatedStyle,
   withSpring,
 } from 'react-native-reanimated';
 
+import { buildAdjustableProps } from '../adjustableProps';
 import { STAR_VALUES, StarIcon } from '../Stars';
 import { Touchable } from '../Touchable';
 
@@ -19,27 +20,19 @@ type StarInputProps = {
 export function StarInput({ stars, onChange }: StarInputProps) {
   const { t } = useTranslation();
 
-  function handleAccessibilityAction({
-    nativeEvent,
-  }: AccessibilityActionEvent) {
-    const step = nativeEvent.actionName === 'increment' ? 1 : -1;
-    onChange(Math.min(Math.max(stars + step, 1), STAR_VALUES.length));
-  }
+  const adjustableProps = buildAdjustableProps(
+    {
+      label: t('rating.starsLabel'),
+      value: stars,
+      valueText: t('rating.stars', { count: stars }),
+      min: 0,
+      max: STAR_VALUES.length,
+    },
+    step => onChange(Math.min(Math.max(stars + step, 1), STAR_VALUES.length))
+  );
 
   return (
-    <View
-      accessible
-      // iOS derives the adjustable trait from this, but not from `role`.
-      accessibilityRole="adjustable"
-      aria-label={t('rating.starsLabel')}
-      aria-valuemin={0}
-      aria-valuemax={STAR_VALUES.length}
-      aria-valuenow={stars}
-      aria-valuetext={t('rating.stars', { count: stars })}
-      accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
-      onAccessibilityAction={handleAccessibilityAction}
-      style={styles.row}
-    >
+    <View {...adjustableProps} style={styles.row}>
       {STAR_VALUES.map(value => (
         <Touchable
           key={value}

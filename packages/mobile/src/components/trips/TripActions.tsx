@@ -6,7 +6,7 @@ import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useTranslation } from 'react-i18next';
 
 import { isRideActive } from '../../helpers/rideStates';
-import { useRepeatTrip } from '../../hooks/trips/useRepeatTrip';
+import { useRepeatTrip } from '../../hooks/useRepeatTrip';
 import type { Ride } from '../../services/types';
 import { Button } from '../Button';
 import { ButtonRow } from '../ButtonRow';

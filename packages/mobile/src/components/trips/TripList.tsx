@@ -10,7 +10,7 @@ import {
   useRideHistory,
 } from '../../hooks/trips/useRideHistory';
 import { useFormatter } from '../../hooks/useFormatter';
-import { useRefreshControl } from '../../hooks/profile/useRefreshControl';
+import { useRefreshControl } from '../../hooks/useRefreshControl';
 import { useSavedPlaces } from '../../hooks/useSavedPlaces';
 import type { Ride } from '../../services/types';
 import { spacing } from '../../theme';

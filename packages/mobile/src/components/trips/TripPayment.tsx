@@ -7,6 +7,7 @@ import { formatCardName } from '../../helpers/cards';
 import { isRideActive } from '../../helpers/rideStates';
 import { useReceipts } from '../../hooks/trips/useReceipts';
 import { useFormatter } from '../../hooks/useFormatter';
+import { getQueryError } from '../../services/errors';
 import type { Ride } from '../../services/types';
 import { ErrorNotice } from '../ErrorNotice';
 import { ListRow } from '../ListRow';
@@ -42,18 +43,15 @@ export function TripPayment({ ride }: TripPaymentProps) {
 }
 
 function Receipts({ ride }: TripPaymentProps) {
-  const {
-    data: receipts,
-    failureReason: error,
-    refetch,
-  } = useReceipts(ride.id);
-  if (receipts) {
-    return receipts.map(receipt => (
+  const query = useReceipts(ride.id);
+  const error = getQueryError(query);
+  if (query.data) {
+    return query.data.map(receipt => (
       <ReceiptCard key={receipt.id} receipt={receipt} payment={ride.payment} />
     ));
   }
   return error ? (
-    <ErrorNotice error={error} onRetry={refetch} />
+    <ErrorNotice error={error} onRetry={query.refetch} />
   ) : (
     <Skeleton shape="cards" count={1} />
   );

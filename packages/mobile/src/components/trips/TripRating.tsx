@@ -5,7 +5,7 @@ import Star from 'lucide-react-native/icons/star';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { useRatingStatus } from '../../hooks/ride/useRatingStatus';
+import { useRatingStatus } from '../../hooks/useRatingStatus';
 import type { Ride } from '../../services/types';
 import { spacing } from '../../theme';
 import { AppText } from '../AppText';
@@ -30,28 +30,34 @@ export function TripRating({ ride }: TripRatingProps) {
     return (
       <Button
         icon={Star}
-        label={t('trips.rating.rate')}
+        label={t('rating.title')}
         onPress={() => navigation.navigate('Rating', { rideId: ride.id })}
       />
     );
   }
 
   const { rating } = status;
+  const tags = rating.tags?.map(tag => t(`rating.tags.${tag}`)).join(' · ');
   return (
     <View style={styles.rating}>
       <View
         accessible
-        aria-label={t('trips.rating.stars', { stars: rating.stars })}
+        aria-label={t('rating.yourStars', { stars: rating.stars })}
       >
         <SplitRow value={<Stars stars={rating.stars} />}>
-          <AppText variant="label">{t('trips.rating.title')}</AppText>
+          <AppText variant="label">{t('rating.yours')}</AppText>
         </SplitRow>
       </View>
+      {tags ? (
+        <AppText variant="captionStrong" color="secondaryText">
+          {tags}
+        </AppText>
+      ) : null}
       {rating.comment ? (
         <AppText color="secondaryText">{rating.comment}</AppText>
       ) : null}
       {status.kind === 'queued' && (
-        <Notice tone="neutral" message={t('trips.rating.queued')} />
+        <Notice tone="neutral" message={t('rating.queued.message')} />
       )}
     </View>
   );

@@ -4,6 +4,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 
 import { startSession } from '../../app/session';
+import { extractDigits } from '../../helpers/validation';
 import { verifySignInCode } from '../../services/auth';
 import { hasErrorCode } from '../../services/errors';
 import { useAppContext } from '../useAppContext';
@@ -12,7 +13,7 @@ export const CODE_LENGTH = 6;
 
 /** A whole pasted code replaces the digits that were typed before it. */
 function extractCode(text: string, previousCode: string): string {
-  const digits = text.replace(/\D/g, '');
+  const digits = extractDigits(text);
   const isPastedAfterDigits =
     digits.length === previousCode.length + CODE_LENGTH;
   return isPastedAfterDigits

@@ -5,15 +5,10 @@ import { useFormik } from 'formik';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { hasFieldError } from '../../helpers/profile/requestErrors';
-import { createEmailSchema } from '../../helpers/profile/formSchemas';
+import { createEmailSchema } from '../../helpers/formSchemas';
 import { createValidator } from '../../helpers/validation';
-import { hasErrorCode } from '../../services/errors';
+import { hasFieldError, isEarlyResend } from '../../services/errors';
 import { useRequestCode } from './useRequestCode';
-
-function isEarlyResend(error: unknown): boolean {
-  return hasErrorCode(error, 'rate_limited') && !error.body.reason;
-}
 
 export function useEmailForm() {
   const { t } = useTranslation();

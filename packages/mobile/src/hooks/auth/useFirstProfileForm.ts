@@ -4,12 +4,12 @@ import { useFormik } from 'formik';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { hasFieldError } from '../../helpers/profile/requestErrors';
-import { createFirstProfileSchema } from '../../helpers/profile/formSchemas';
+import { createFirstProfileSchema } from '../../helpers/formSchemas';
 import { createValidator } from '../../helpers/validation';
+import { hasFieldError } from '../../services/errors';
 import type { User } from '../../services/types';
-import { useSaveContact } from '../profile/useSaveContact';
 import { useArea, useAreaQuery } from '../useArea';
+import { useSaveContact } from '../useSaveContact';
 
 export function useFirstProfileForm(user: User) {
   const { t } = useTranslation();

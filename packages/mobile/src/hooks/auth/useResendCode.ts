@@ -2,7 +2,7 @@
 
 import { useState } from 'react';
 
-import { hasErrorCode } from '../../services/errors';
+import { isEarlyResend } from '../../services/errors';
 import { useAppStore } from '../useAppContext';
 import { useServerTime } from '../useServerTime';
 import { useRequestCode } from './useRequestCode';
@@ -31,7 +31,7 @@ export function useResendCode(email: string, onSent: () => void) {
         onSent();
       },
       onError(error) {
-        if (hasErrorCode(error, 'rate_limited') && !error.body.reason) {
+        if (isEarlyResend(error)) {
           const { retryAfterSeconds = 0 } = error.body;
           startCountdown(retryAfterSeconds * 1000);
         }

@@ -5,7 +5,7 @@ import { keepPreviousData, skipToken, useQuery } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 
 import type { Coordinate } from '../../platform/map';
-import { NetworkError } from '../../services/errors';
+import { getQueryError } from '../../services/errors';
 import { listOffers } from '../../services/offers';
 import { useAppContext, useAppStore, useIsSignedIn } from '../useAppContext';
 import { useOfferExpiry } from './useOfferExpiry';
@@ -44,11 +44,7 @@ export function useOffers(
     placeholderData: keepPreviousData,
   });
 
-  // Being offline is shown at once; the query goes on retrying meanwhile.
-  const error =
-    query.failureReason instanceof NetworkError
-      ? query.failureReason
-      : query.error;
+  const error = getQueryError(query);
   const offers = request && !error ? query.data : undefined;
   const selectedOffer =
     offers?.find(offer => offer.id === selectedId) ?? offers?.[0] ?? null;

@@ -5,8 +5,8 @@ import { CommonActions, useNavigation } from '@react-navigation/native';
 import type { PlacePurpose } from '../../navigation/types';
 import type { TripEnd } from '../../stores/tripDraftStore';
 import { useAppStore } from '../useAppContext';
+import { useRequestLocation } from '../useRequestLocation';
 import { useChooseTripEnd } from './useChooseTripEnd';
-import { useRequestLocation } from './useRiderLocation';
 
 export function usePlaceSelection(params: PlacePurpose) {
   const navigation = useNavigation();

@@ -1,12 +1,11 @@
-// The rider's position as the start of a trip, and asking for access to it.
+// The rider's position as the start of a trip.
 
 import { useState } from 'react';
-import { Linking } from 'react-native';
 
 import { getDistanceM } from '../../helpers/geometry';
 import type { Coordinate } from '../../platform/map';
 import type { LocationState } from '../../stores/locationStore';
-import { useAppContext, useAppStore } from '../useAppContext';
+import { useAppStore } from '../useAppContext';
 
 /** Smaller moves are GPS noise, and must not request offers again. */
 const MIN_MOVE_M = 50;
@@ -40,18 +39,4 @@ export function useRiderLocation() {
 
 function hasMoved(from: Coordinate | null, to: Coordinate | null): boolean {
   return from && to ? getDistanceM(from, to) > MIN_MOVE_M : from !== to;
-}
-
-/** Returns a function that prompts, or opens Settings after an earlier refusal. */
-export function useRequestLocation(): () => Promise<void> {
-  const { location } = useAppContext().stores;
-  return async () => {
-    const { permission, requestPermission } = location.getState();
-    if (permission === 'granted') {
-      return;
-    }
-    if ((await requestPermission()) === 'denied' && permission === 'denied') {
-      await Linking.openSettings();
-    }
-  };
 }

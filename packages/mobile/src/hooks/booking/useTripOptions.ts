@@ -1,6 +1,6 @@
 // Passengers and mobility needs of the trip; child seats are the fewer of them.
 
-import { NO_MOBILITY_NEEDS } from '../../helpers/booking/mobilityNeeds';
+import { NO_MOBILITY_NEEDS } from '../../helpers/mobilityNeeds';
 import type { MobilityNeeds } from '../../services/types';
 import { useAppStore } from '../useAppContext';
 import { useUser } from '../useUser';

@@ -2,7 +2,7 @@
 
 import { useMutation } from '@tanstack/react-query';
 
-import { ignoreNotFound } from '../../helpers/profile/requestErrors';
+import { ignoreNotFound } from '../../services/errors';
 import {
   deletePaymentMethod,
   setDefaultPaymentMethod,

@@ -3,7 +3,7 @@
 import { useFormik } from 'formik';
 import { useTranslation } from 'react-i18next';
 
-import { createPlaceLabelSchema } from '../../helpers/profile/formSchemas';
+import { createPlaceLabelSchema } from '../../helpers/formSchemas';
 import { createValidator } from '../../helpers/validation';
 
 /** The caller shows a failure of `saveLabel`, from its mutation's `error`. */

@@ -5,8 +5,8 @@ import { useEffect } from 'react';
 import { getRetentionEnd } from '../../helpers/ride/ridePhase';
 import { hasErrorCode } from '../../services/errors';
 import { useAppStore } from '../useAppContext';
+import { useHasPassed } from '../useHasPassed';
 import { useRide } from '../useRide';
-import { useHasPassed } from './useHasPassed';
 
 export function useCurrentRideExpiry() {
   const { rideId, setRideId } = useAppStore('currentRide', state => state);

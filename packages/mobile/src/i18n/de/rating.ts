@@ -23,6 +23,7 @@ export const rating: typeof english = {
   commentTooLong: 'Bitte kürzen Sie Ihren Kommentar auf {{maxLength}} Zeichen.',
   submit: 'Bewertung senden',
   yours: 'Ihre Bewertung',
+  yourStars: 'Ihre Bewertung: {{stars}} von 5 Sternen',
   sent: {
     title: 'Danke für Ihre Bewertung',
     message: 'Sie hilft uns, jede Fahrt besser zu machen.',

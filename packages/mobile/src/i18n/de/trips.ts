@@ -64,12 +64,6 @@ export const trips: typeof english = {
     share: 'Teilen',
     shareName: '{{title}} teilen',
   },
-  rating: {
-    title: 'Ihre Bewertung',
-    stars: 'Ihre Bewertung: {{stars}} von 5 Sternen',
-    queued: 'Wird gesendet, sobald Sie wieder online sind',
-    rate: 'Fahrt bewerten',
-  },
   followRide: 'Fahrt verfolgen',
   rideAgain: 'Erneut fahren',
   rideBack: 'Rückfahrt',

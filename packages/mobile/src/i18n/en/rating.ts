@@ -21,13 +21,14 @@ export const rating = {
   commentTooLong: 'Please shorten your comment to {{maxLength}} characters.',
   submit: 'Send rating',
   yours: 'Your rating',
+  yourStars: 'Your rating: {{stars}} of 5 stars',
   sent: {
     title: 'Thank you for your rating',
     message: 'It helps us make every ride better.',
   },
   queued: {
     title: 'Rating saved',
-    message: "Will be sent when you're back online",
+    message: 'Will be sent when you’re back online',
   },
   closed: {
     title: 'This ride can’t be rated',

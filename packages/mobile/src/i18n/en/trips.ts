@@ -57,12 +57,6 @@ export const trips = {
     share: 'Share',
     shareName: 'Share {{title}}',
   },
-  rating: {
-    title: 'Your rating',
-    stars: 'Your rating: {{stars}} of 5 stars',
-    queued: 'Will be sent when you’re back online',
-    rate: 'Rate ride',
-  },
   followRide: 'Follow ride',
   rideAgain: 'Ride again',
   rideBack: 'Ride back',

@@ -19,15 +19,13 @@ import { CurrentRideCard } from '../../components/ride/CurrentRideCard';
 import { isInOrNearArea } from '../../helpers/booking/tripEnds';
 import { getAreaVertices, isInsideArea } from '../../helpers/geometry';
 import { useHomeTrip } from '../../hooks/booking/useHomeTrip';
-import {
-  useRequestLocation,
-  useRiderLocation,
-} from '../../hooks/booking/useRiderLocation';
+import { useRiderLocation } from '../../hooks/booking/useRiderLocation';
 import { useAppStore, useIsOnline } from '../../hooks/useAppContext';
 import { useArea } from '../../hooks/useArea';
 import type { MapFocus } from '../../hooks/useFollowingCamera';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useLocationWatch } from '../../hooks/useLocationWatch';
+import { useRequestLocation } from '../../hooks/useRequestLocation';
 import { spacing } from '../../theme';
 
 const STREET_ZOOM = 16;

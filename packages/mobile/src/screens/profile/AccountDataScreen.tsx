@@ -7,12 +7,12 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 
 import { ErrorNotice } from '../../components/ErrorNotice';
+import { LegalPageRow } from '../../components/LegalPageRow';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
 import { CrashReportSwitch } from '../../components/profile/CrashReportSwitch';
 import { DeleteAccountSheet } from '../../components/profile/DeleteAccountSheet';
 import { Footnote } from '../../components/profile/Footnote';
-import { LegalPageRow } from '../../components/profile/LegalPageRow';
 import { Screen } from '../../components/Screen';
 import { useExportData } from '../../hooks/profile/useAccountData';
 import { useTheme } from '../../theme';

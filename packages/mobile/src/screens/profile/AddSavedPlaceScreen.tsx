@@ -4,7 +4,6 @@ import { FormikProvider } from 'formik';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { useTranslation } from 'react-i18next';
 
-import { SAVED_PLACE_ICONS } from '../../components/booking/placeIcons';
 import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
 import { DiscardGuard } from '../../components/DiscardGuard';
@@ -12,12 +11,16 @@ import { ErrorNotice } from '../../components/ErrorNotice';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
+import { SAVED_PLACE_ICONS } from '../../components/placeIcons';
 import { PlaceLabelField } from '../../components/profile/PlaceLabelField';
-import { listMissingKinds } from '../../components/profile/SavedPlaceList';
 import { Screen } from '../../components/Screen';
-import { useGoBackWhenSaved } from '../../hooks/profile/useGoBackWhenSaved';
+import {
+  listMissingShortcuts,
+  type ShortcutKind,
+} from '../../helpers/savedPlaces';
 import { usePlaceLabelForm } from '../../hooks/profile/usePlaceLabelForm';
 import { useAddSavedPlace } from '../../hooks/profile/useSavedPlaceChanges';
+import { useGoBackWhenSaved } from '../../hooks/useGoBackWhenSaved';
 import { useSavedPlaces } from '../../hooks/useSavedPlaces';
 import type { ScreenProps } from '../../navigation/types';
 import { hasErrorCode } from '../../services/errors';
@@ -30,7 +33,7 @@ export function AddSavedPlaceScreen({ route }: ScreenProps<'AddSavedPlace'>) {
   const form = usePlaceLabelForm(initialLabel, addition.mutateAsync);
   useGoBackWhenSaved(addition.isSuccess);
 
-  function renderSuggestion(kind: 'home' | 'work') {
+  function renderSuggestion(kind: ShortcutKind) {
     const label = t(`booking.shortcuts.label.${kind}`);
     return (
       <Button
@@ -77,7 +80,7 @@ export function AddSavedPlaceScreen({ route }: ScreenProps<'AddSavedPlace'>) {
       </FormikProvider>
       {!initialLabel && (
         <ButtonRow>
-          {listMissingKinds(savedPlaces).map(renderSuggestion)}
+          {listMissingShortcuts(savedPlaces).map(renderSuggestion)}
         </ButtonRow>
       )}
       <DiscardGuard hasUnsavedChanges={form.dirty && !addition.isSuccess} />

@@ -1,7 +1,5 @@
 // Chooses between the light theme, the dark theme and the phone's setting.
 
-import Circle from 'lucide-react-native/icons/circle';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -9,17 +7,17 @@ import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { AppearancePreview } from '../../components/profile/AppearancePreview';
 import { Footnote } from '../../components/profile/Footnote';
+import { RadioIcon } from '../../components/RadioRow';
 import { Screen } from '../../components/Screen';
 import { Touchable } from '../../components/Touchable';
 import { useAppStore } from '../../hooks/useAppContext';
 import type { Appearance } from '../../stores/settingsStore';
-import { spacing, useTheme } from '../../theme';
+import { spacing } from '../../theme';
 
 const APPEARANCES: Appearance[] = ['system', 'light', 'dark'];
 
 export function AppearanceScreen() {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   const currentAppearance = useAppStore('settings', state => state.appearance);
   const setAppearance = useAppStore('settings', state => state.setAppearance);
 
@@ -39,11 +37,7 @@ export function AppearanceScreen() {
             <AppText variant="bodyStrong">
               {t(`profile.appearance.${appearance}`)}
             </AppText>
-            {appearance === currentAppearance ? (
-              <CircleCheck size={22} color={colors.accent} />
-            ) : (
-              <Circle size={22} color={colors.control} />
-            )}
+            <RadioIcon isSelected={appearance === currentAppearance} />
           </Touchable>
         ))}
       </Card>

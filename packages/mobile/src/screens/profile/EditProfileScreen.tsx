@@ -5,17 +5,17 @@ import Mail from 'lucide-react-native/icons/mail';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/Button';
+import { ContactFields } from '../../components/ContactFields';
 import { DiscardGuard } from '../../components/DiscardGuard';
 import { ErrorNotice } from '../../components/ErrorNotice';
 import { Notice } from '../../components/Notice';
-import { ContactFields } from '../../components/profile/ContactFields';
 import { Screen } from '../../components/Screen';
-import { createContactSchema } from '../../helpers/profile/formSchemas';
-import { formatLocalPhoneNumber } from '../../helpers/profile/phoneNumbers';
+import { createContactSchema } from '../../helpers/formSchemas';
+import { formatLocalPhoneNumber } from '../../helpers/phoneNumbers';
 import { createValidator } from '../../helpers/validation';
-import { useGoBackWhenSaved } from '../../hooks/profile/useGoBackWhenSaved';
-import { useSaveContact } from '../../hooks/profile/useSaveContact';
 import { useArea } from '../../hooks/useArea';
+import { useGoBackWhenSaved } from '../../hooks/useGoBackWhenSaved';
+import { useSaveContact } from '../../hooks/useSaveContact';
 import { useUser } from '../../hooks/useUser';
 
 export function EditProfileScreen() {

@@ -7,28 +7,22 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Logo } from '../../components/illustrations/Logo';
+import { LegalPageRow } from '../../components/LegalPageRow';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
 import { CrashReportSwitch } from '../../components/profile/CrashReportSwitch';
-import { LegalPageRow } from '../../components/profile/LegalPageRow';
 import { Screen } from '../../components/Screen';
 import { SectionTitle } from '../../components/SectionTitle';
-import { useEmailSupport } from '../../hooks/profile/useEmailSupport';
 import { useIsSignedIn } from '../../hooks/useAppContext';
-import { useArea } from '../../hooks/useArea';
-import { useCallSupport } from '../../hooks/useCallSupport';
-import { useSupportPhone } from '../../hooks/useSupportPhone';
+import { useSupportContact } from '../../hooks/useSupportContact';
 import { usePlatform } from '../../platform/PlatformContext';
 import { spacing } from '../../theme';
 
 export function HelpScreen() {
   const { t } = useTranslation();
-  const { operator } = useArea();
   const { device } = usePlatform();
   const isSignedIn = useIsSignedIn();
-  const supportPhone = useSupportPhone();
-  const callSupport = useCallSupport();
-  const emailSupport = useEmailSupport();
+  const { phone, email, callSupport, emailSupport } = useSupportContact();
 
   return (
     <Screen title={t('profile.help.title')}>
@@ -39,14 +33,14 @@ export function HelpScreen() {
             icon={Phone}
             iconTone="accent"
             title={t('common.callSupport')}
-            subtitle={supportPhone}
+            subtitle={phone}
             onPress={callSupport}
           />
           <ListRow
             icon={Mail}
             iconTone="accent"
             title={t('profile.help.sendEmail')}
-            subtitle={operator.email}
+            subtitle={email}
             onPress={emailSupport}
           />
         </ListGroup>

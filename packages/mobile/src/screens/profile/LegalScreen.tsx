@@ -8,7 +8,7 @@ import { FactCard } from '../../components/profile/FactCard';
 import { LegalSections } from '../../components/profile/LegalSections';
 import { QueryContent } from '../../components/QueryContent';
 import { Screen } from '../../components/Screen';
-import { formatPhoneNumber } from '../../helpers/profile/phoneNumbers';
+import { formatPhoneNumber } from '../../helpers/phoneNumbers';
 import { useLegalTexts } from '../../hooks/profile/useLegalTexts';
 import { useArea } from '../../hooks/useArea';
 import type { ScreenProps } from '../../navigation/types';

@@ -1,32 +1,26 @@
 // The mobility needs in the rider's profile, which every trip starts with.
 
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '../../components/AppText';
-import { MobilityNeedsFields } from '../../components/booking/MobilityNeedsFields';
 import { Button } from '../../components/Button';
 import { DiscardGuard } from '../../components/DiscardGuard';
 import { ErrorNotice } from '../../components/ErrorNotice';
+import { MobilityNeedsFields } from '../../components/MobilityNeedsFields';
 import { QueryContent } from '../../components/QueryContent';
 import { Screen } from '../../components/Screen';
+import { useGoBackWhenSaved } from '../../hooks/useGoBackWhenSaved';
 import { useUpdateUser, useUser } from '../../hooks/useUser';
-import type { ScreenProps } from '../../navigation/types';
 import type { MobilityNeeds } from '../../services/types';
 
-export function MobilityNeedsScreen({
-  navigation,
-}: ScreenProps<'MobilityNeeds'>) {
+export function MobilityNeedsScreen() {
   const { t } = useTranslation();
   const userQuery = useUser();
   const { mutate: updateUser, isPending, isSuccess, error } = useUpdateUser();
   const [editedNeeds, setEditedNeeds] = useState<MobilityNeeds | null>(null);
 
-  useEffect(() => {
-    if (isSuccess) {
-      navigation.goBack();
-    }
-  }, [navigation, isSuccess]);
+  useGoBackWhenSaved(isSuccess);
 
   return (
     <Screen

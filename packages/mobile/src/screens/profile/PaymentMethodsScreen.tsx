@@ -11,8 +11,8 @@ import { CardList } from '../../components/profile/CardList';
 import { RemoveCardSheet } from '../../components/profile/RemoveCardSheet';
 import { QueryContent } from '../../components/QueryContent';
 import { Screen } from '../../components/Screen';
-import { useRefreshControl } from '../../hooks/profile/useRefreshControl';
 import { usePaymentMethods } from '../../hooks/usePaymentMethods';
+import { useRefreshControl } from '../../hooks/useRefreshControl';
 import type { ScreenProps } from '../../navigation/types';
 import type { PaymentMethod } from '../../services/types';
 

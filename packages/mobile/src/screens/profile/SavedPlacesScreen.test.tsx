@@ -93,6 +93,17 @@ test('closing the rename sheet with changes asks first', async () => {
   expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
 });
 
+test('the typed name is still there after "Keep editing"', async () => {
+  await renderApp({ routes });
+  await pressControl(/^Rename Home/);
+  await fillField('Name of the place', 'Flat');
+  await pressControl('Close');
+
+  await pressControl('Keep editing');
+
+  expect(screen.getByLabelText('Name of the place')).toHaveDisplayValue('Flat');
+});
+
 test('deleting a place also removes its recent entry', async () => {
   const { context } = await renderApp({
     routes,

@@ -12,7 +12,7 @@ import { RenamePlaceSheet } from '../../components/profile/RenamePlaceSheet';
 import { SavedPlaceList } from '../../components/profile/SavedPlaceList';
 import { QueryContent } from '../../components/QueryContent';
 import { Screen } from '../../components/Screen';
-import { useRefreshControl } from '../../hooks/profile/useRefreshControl';
+import { useRefreshControl } from '../../hooks/useRefreshControl';
 import { useSavedPlaces } from '../../hooks/useSavedPlaces';
 import type { ScreenProps } from '../../navigation/types';
 import type { SavedPlace } from '../../services/types';

@@ -14,7 +14,7 @@ import {
 } from '../../../test/support';
 
 const RATING_ROUTE = 'POST /rides/{id}/rating';
-const QUEUED_MESSAGE = "Will be sent when you're back online";
+const QUEUED_MESSAGE = 'Will be sent when you’re back online';
 
 function renderRating(options = {}) {
   return renderApp({

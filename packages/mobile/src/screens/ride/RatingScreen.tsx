@@ -6,9 +6,9 @@ import { useTranslation } from 'react-i18next';
 
 import { RatingForm } from '../../components/ride/RatingForm';
 import { RatingOutcome } from '../../components/ride/RatingOutcome';
-import { RideLoader } from '../../components/ride/RideLoader';
-import { useRatingStatus } from '../../hooks/ride/useRatingStatus';
+import { RideLoader } from '../../components/RideLoader';
 import { useSubmitRating } from '../../hooks/ride/useSubmitRating';
+import { useRatingStatus } from '../../hooks/useRatingStatus';
 import type { ScreenProps } from '../../navigation/types';
 import type { RatingInput, Ride } from '../../services/types';
 

@@ -73,6 +73,16 @@ test('a rated ride shows its rating and offers no second one', async () => {
   expect(screen.queryByRole('button', { name: 'Rate ride' })).toBeNull();
 });
 
+test('a rated ride shows the tags of its rating', async () => {
+  await renderDetail(
+    createCompletedRide({
+      rating: createRating({ tags: ['punctual', 'clean'] }),
+    })
+  );
+
+  expect(screen.getByText('Punctual · Clean')).toBeOnTheScreen();
+});
+
 test('a queued rating takes the place of the offer to rate', async () => {
   const ride = createCompletedRide();
   const { context, setOffline } = await renderDetail(ride);

@@ -6,8 +6,7 @@ import { AppText } from '../../components/AppText';
 import { BackButton } from '../../components/BackButton';
 import { MapScreenLayout } from '../../components/map/MapScreenLayout';
 import { getTripCoordinates, TripRoute } from '../../components/map/TripRoute';
-import { QueryContent } from '../../components/QueryContent';
-import { Screen } from '../../components/Screen';
+import { RideLoader } from '../../components/RideLoader';
 import { SplitRow } from '../../components/SplitRow';
 import { RideStatusBadge } from '../../components/trips/RideStatusBadge';
 import { TripActions } from '../../components/trips/TripActions';
@@ -16,25 +15,24 @@ import { TripRating } from '../../components/trips/TripRating';
 import { TripTimeline } from '../../components/trips/TripTimeline';
 import { getRideDestination } from '../../helpers/geometry';
 import { useFormatter } from '../../hooks/useFormatter';
-import { useRide } from '../../hooks/useRide';
 import type { ScreenProps } from '../../navigation/types';
+import type { Ride } from '../../services/types';
 
 export function TripDetailScreen({ route }: ScreenProps<'TripDetail'>) {
+  return (
+    <RideLoader rideId={route.params.rideId}>
+      {ride => <TripDetail ride={ride} />}
+    </RideLoader>
+  );
+}
+
+type TripDetailProps = {
+  ride: Ride;
+};
+
+function TripDetail({ ride }: TripDetailProps) {
   const { t } = useTranslation();
   const { formatDay } = useFormatter();
-  const rideQuery = useRide(route.params.rideId);
-  const ride = rideQuery.data;
-
-  if (!ride) {
-    return (
-      <Screen>
-        <QueryContent query={rideQuery} skeletonShape="cards">
-          {() => null}
-        </QueryContent>
-      </Screen>
-    );
-  }
-
   const passengers = t('common.passengerCount', { count: ride.passengers });
   return (
     <MapScreenLayout

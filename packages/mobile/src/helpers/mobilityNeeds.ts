@@ -2,7 +2,7 @@
 
 import type { TFunction } from 'i18next';
 
-import type { MobilityNeeds } from '../../services/types';
+import type { MobilityNeeds } from '../services/types';
 
 export const NO_MOBILITY_NEEDS: MobilityNeeds = {
   requiresWheelchairAccess: false,

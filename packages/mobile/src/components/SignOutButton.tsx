@@ -3,12 +3,12 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { isRideActive } from '../../helpers/rideStates';
-import { useSignOut } from '../../hooks/auth/useSignOut';
-import { useAppStore } from '../../hooks/useAppContext';
-import { useCurrentRide } from '../../hooks/useRide';
-import { Button, type ButtonProps } from '../Button';
-import { ConfirmSheet } from '../ConfirmSheet';
+import { isRideActive } from '../helpers/rideStates';
+import { useAppStore } from '../hooks/useAppContext';
+import { useCurrentRide } from '../hooks/useRide';
+import { useSignOut } from '../hooks/useSignOut';
+import { Button, type ButtonProps } from './Button';
+import { ConfirmSheet } from './ConfirmSheet';
 
 type SignOutButtonProps = Pick<ButtonProps, 'variant'>;
 

@@ -3,7 +3,7 @@
 import { useState } from 'react';
 import { RefreshControl } from 'react-native';
 
-import { useTheme } from '../../theme';
+import { useTheme } from '../theme';
 
 /** Returns an element, because Android's scroll view clones it as its parent. */
 export function useRefreshControl(refetch: () => Promise<unknown>) {

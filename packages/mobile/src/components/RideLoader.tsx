@@ -2,15 +2,15 @@
 
 import type { ReactNode } from 'react';
 
-import { useRide } from '../../hooks/useRide';
-import type { Ride } from '../../services/types';
-import { QueryContent } from '../QueryContent';
-import { Screen } from '../Screen';
+import { useRide } from '../hooks/useRide';
+import type { Ride } from '../services/types';
+import { QueryContent } from './QueryContent';
+import { Screen } from './Screen';
 
 type RideLoaderProps = {
   rideId: string;
   /** The title of the loading screen. */
-  title: string;
+  title?: string;
   children: (ride: Ride) => ReactNode;
 };
 

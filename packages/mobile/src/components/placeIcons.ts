@@ -19,7 +19,7 @@ import TrainFront from 'lucide-react-native/icons/train-front';
 import Trees from 'lucide-react-native/icons/trees';
 import Utensils from 'lucide-react-native/icons/utensils';
 
-import type { Place, SavedPlace } from '../../services/types';
+import type { Place, SavedPlace } from '../services/types';
 
 export const SAVED_PLACE_ICONS: Record<SavedPlace['kind'], LucideIcon> = {
   home: House,

@@ -2,9 +2,9 @@
 
 import { useSyncExternalStore } from 'react';
 
-import type { Instant } from '../../helpers/formatter';
-import { toTimestamp } from '../../helpers/time';
-import { useAppStore } from '../useAppContext';
+import type { Instant } from '../helpers/formatter';
+import { toTimestamp } from '../helpers/time';
+import { useAppStore } from './useAppContext';
 
 const CHECK_INTERVAL_MS = 1000;
 

@@ -2,10 +2,10 @@
 
 import { useNavigation } from '@react-navigation/native';
 
-import { getRideDestination, getRideOrigin } from '../../helpers/geometry';
-import type { Ride } from '../../services/types';
-import type { TripEnd } from '../../stores/tripDraftStore';
-import { useAppStore } from '../useAppContext';
+import { getRideDestination, getRideOrigin } from '../helpers/geometry';
+import type { Ride } from '../services/types';
+import type { TripEnd } from '../stores/tripDraftStore';
+import { useAppStore } from './useAppContext';
 
 export function useRepeatTrip(ride: Ride) {
   const navigation = useNavigation();

@@ -1,8 +1,8 @@
 // Signs the rider out, with or without a connection.
 
-import { endSession } from '../../app/session';
-import { deleteSession } from '../../services/auth';
-import { useAppContext } from '../useAppContext';
+import { endSession } from '../app/session';
+import { deleteSession } from '../services/auth';
+import { useAppContext } from './useAppContext';
 
 export function useSignOut(): () => Promise<void> {
   const context = useAppContext();

@@ -1,7 +1,7 @@
 // The rules of the sign-in, contact and saved place forms.
 
-import openApi from '../../../../server/openapi.json';
-import { createI18n } from '../../i18n/createI18n';
+import openApi from '../../../server/openapi.json';
+import { createI18n } from '../i18n/createI18n';
 import {
   createContactSchema,
   createEmailSchema,

@@ -1,33 +1,18 @@
 // The name and phone fields of the surrounding Formik form.
 
-import { useFormikContext } from 'formik';
-import { useEffect, useEffectEvent, useRef } from 'react';
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
 
-import type { ContactValues } from '../../helpers/profile/formSchemas';
-import { FormField } from '../FormField';
+import { useInvalidFieldFocus } from '../hooks/useInvalidFieldFocus';
+import { FormField } from './FormField';
 
 export function ContactFields() {
   const { t } = useTranslation();
-  const { errors, isSubmitting, submitCount } =
-    useFormikContext<ContactValues>();
   const nameInput = useRef<TextInput>(null);
   const phoneInput = useRef<TextInput>(null);
 
-  // Focusing scrolls the error into view, which a small screen may not show.
-  const focusInvalidField = useEffectEvent(() => {
-    if (errors.name) {
-      nameInput.current?.focus();
-    } else if (errors.phone) {
-      phoneInput.current?.focus();
-    }
-  });
-  useEffect(() => {
-    if (submitCount > 0 && !isSubmitting) {
-      focusInvalidField();
-    }
-  }, [submitCount, isSubmitting]);
+  useInvalidFieldFocus({ name: nameInput, phone: phoneInput });
 
   return (
     <>

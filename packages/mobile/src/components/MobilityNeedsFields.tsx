@@ -7,16 +7,16 @@ import Timer from 'lucide-react-native/icons/timer';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { isStepFree } from '../../helpers/booking/mobilityNeeds';
-import { useArea } from '../../hooks/useArea';
-import { useIsLargeText } from '../../hooks/useIsLargeText';
-import type { MobilityNeeds } from '../../services/types';
-import { spacing } from '../../theme';
-import { ListGroup } from '../ListGroup';
-import { ListRow } from '../ListRow';
-import { SectionTitle } from '../SectionTitle';
-import { SwitchRow } from '../SwitchRow';
+import { isStepFree } from '../helpers/mobilityNeeds';
+import { useArea } from '../hooks/useArea';
+import { useIsLargeText } from '../hooks/useIsLargeText';
+import type { MobilityNeeds } from '../services/types';
+import { spacing } from '../theme';
+import { ListGroup } from './ListGroup';
+import { ListRow } from './ListRow';
+import { SectionTitle } from './SectionTitle';
 import { Stepper } from './Stepper';
+import { SwitchRow } from './SwitchRow';
 
 const MAX_CHILD_SEAT_COUNT = 2;
 

@@ -3,10 +3,10 @@
 import type { FormikHelpers } from 'formik';
 import { useTranslation } from 'react-i18next';
 
-import { hasFieldError } from '../../helpers/profile/requestErrors';
-import type { ContactValues } from '../../helpers/profile/formSchemas';
-import type { UserChanges } from '../../services/types';
-import { useUpdateUser } from '../useUser';
+import type { ContactValues } from '../helpers/formSchemas';
+import { hasFieldError } from '../services/errors';
+import type { UserChanges } from '../services/types';
+import { useUpdateUser } from './useUser';
 
 export function useSaveContact() {
   const { t } = useTranslation();

@@ -7,8 +7,8 @@ import Lock from 'lucide-react-native/icons/lock';
 import MapIcon from 'lucide-react-native/icons/map';
 import { useTranslation } from 'react-i18next';
 
-import type { RootStackParamList } from '../../navigation/types';
-import { ListRow } from '../ListRow';
+import type { RootStackParamList } from '../navigation/types';
+import { ListRow } from './ListRow';
 
 const ICONS = {
   terms: FileText,

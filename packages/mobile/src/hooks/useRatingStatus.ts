@@ -1,7 +1,7 @@
 // Whether a ride has been rated, or still can be.
 
-import type { RatingInput, Ride } from '../../services/types';
-import { useAppStore } from '../useAppContext';
+import type { RatingInput, Ride } from '../services/types';
+import { useAppStore } from './useAppContext';
 import { useHasPassed } from './useHasPassed';
 
 export interface GivenRatingStatus {

@@ -6,17 +6,12 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { createStylesHook, radius, useTheme } from '../../theme';
-import { AppText } from '../AppText';
-import { IconButton } from '../IconButton';
+import { createStylesHook, radius, useTheme } from '../theme';
+import { type AdjustableValue, buildAdjustableProps } from './adjustableProps';
+import { AppText } from './AppText';
+import { IconButton } from './IconButton';
 
-type StepperProps = {
-  label: string;
-  value: number;
-  /** What a screen reader says for `value`, such as "2 passengers". */
-  valueText: string;
-  min: number;
-  max: number;
+type StepperProps = AdjustableValue & {
   icon?: LucideIcon;
   onChange: (value: number) => void;
 };
@@ -43,18 +38,10 @@ export function Stepper({
 
   return (
     <View
-      accessible
-      // iOS derives the adjustable trait from this, but not from `role`.
-      accessibilityRole="adjustable"
-      aria-label={label}
-      aria-valuemin={min}
-      aria-valuemax={max}
-      aria-valuenow={value}
-      aria-valuetext={valueText}
-      accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
-      onAccessibilityAction={({ nativeEvent }) =>
-        changeValue(nativeEvent.actionName === 'increment' ? 1 : -1)
-      }
+      {...buildAdjustableProps(
+        { label, value, valueText, min, max },
+        changeValue
+      )}
       style={styles.stepper}
     >
       <IconButton

@@ -3,8 +3,8 @@
 import type { TFunction } from 'i18next';
 import { z } from 'zod/v3';
 
-import { countCodePoints } from '../validation';
 import { isValidPhoneNumber } from './phoneNumbers';
+import { countCodePoints } from './validation';
 
 /** In code points. A test compares these with the server's OpenAPI file. */
 export const MAX_LENGTHS = { email: 254, name: 100, phone: 40, label: 30 };
