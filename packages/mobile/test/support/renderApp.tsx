@@ -84,9 +84,14 @@ export async function renderApp({
     user: userEvent.setup({ advanceTimers: advanceTime }),
     setOffline: (isOffline: boolean) =>
       applyChange(() => setOffline(parts, isOffline)),
-    /** A cold start that keeps the storage. @returns The new context. */
-    async restartApp(): Promise<AppContext> {
+    /**
+     * A cold start that keeps the storage.
+     * @param arrange Runs while the app is stopped.
+     * @returns The new context.
+     */
+    async restartApp(arrange?: () => Promise<void>): Promise<AppContext> {
       await cleanupAsync();
+      await arrange?.();
       const context = createAppContext(parts.platform);
       await mountApp(context);
       return context;
