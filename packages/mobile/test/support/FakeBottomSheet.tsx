@@ -1,13 +1,10 @@
 // The bottom sheet without layout or gestures. Unlike the library's mock, it
-// renders the backdrop, which holds the map's controls.
+// renders the background, which holds the map's controls.
 
-import { useSharedValue } from 'react-native-reanimated';
-
-export function FakeBottomSheet({ backdropComponent: Backdrop, children }) {
-  const animatedPosition = useSharedValue(0);
+export function FakeBottomSheet({ backgroundComponent: Background, children }) {
   return (
     <>
-      <Backdrop animatedPosition={animatedPosition} />
+      <Background />
       {children}
     </>
   );

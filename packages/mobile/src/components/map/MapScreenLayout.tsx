@@ -25,8 +25,10 @@ import { MapSheet, SHEET_HANDLE_HEIGHT } from './MapSheet';
 const FOCUS_MARGIN = { top: 44, side: 48, bottom: 36 };
 /** On small screens the focus keeps this height by reaching under the header. */
 const MIN_FOCUS_HEIGHT = 90;
-/** The share of the screen that stays map, however long the sheet's content. */
-const MIN_MAP_SHARE = 0.34;
+/** Stays visible below the header, however long the sheet's content. */
+const MIN_OPEN_MAP_HEIGHT = 180;
+/** Limits that height on small screens. */
+const MAX_RESERVED_MAP_SHARE = 0.39;
 
 type MapScreenLayoutProps = {
   /** What the camera fits into the part that the sheet leaves visible. */
@@ -73,7 +75,12 @@ export function MapScreenLayout({
   const headerBottom = insets.top + spacing.s + headerHeight;
   const minMapHeight = Math.max(
     headerBottom + spacing.xxxl,
-    isLargeText ? 0 : windowSize.height * MIN_MAP_SHARE
+    isLargeText
+      ? 0
+      : Math.min(
+          headerBottom + MIN_OPEN_MAP_HEIGHT,
+          windowSize.height * MAX_RESERVED_MAP_SHARE
+        )
   );
   const sheetHeight = Math.min(
     Math.ceil(contentHeight ?? size.height / 2) + SHEET_HANDLE_HEIGHT,

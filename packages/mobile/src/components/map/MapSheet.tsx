@@ -3,21 +3,18 @@
 import BottomSheet, {
   BottomSheetScrollView,
   useBottomSheet,
-  type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet';
 import { createContext, useContext, useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
-import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
 import { createLayoutHandler } from '../../helpers/layout';
 import { createStylesHook, radius, spacing } from '../../theme';
 
 export const SHEET_HANDLE_HEIGHT = 22;
 const COLLAPSED_HEIGHT = 104;
-const CONTROLS_HEIGHT = 60;
 
-// The sheet takes its backdrop as a component type, which cannot be given props.
+// The sheet takes its background as a component type, which cannot be given props.
 const ControlsContext = createContext<ReactNode>(null);
 
 type MapSheetProps = {
@@ -55,7 +52,6 @@ export function MapSheet({
         accessible={false}
         accessibilityRole="none"
         accessibilityLabel={null}
-        backdropComponent={SheetControls}
         backgroundComponent={SheetBackground}
         handleComponent={SheetHandle}
       >
@@ -74,21 +70,14 @@ export function MapSheet({
   );
 }
 
-function SheetControls({ animatedPosition }: BottomSheetBackdropProps) {
+function SheetBackground() {
   const styles = useStyles();
   const controls = useContext(ControlsContext);
-  const positionStyle = useAnimatedStyle(() => ({
-    transform: [{ translateY: animatedPosition.get() - CONTROLS_HEIGHT }],
-  }));
   return (
-    <Animated.View style={[styles.controls, positionStyle]}>
-      {controls}
-    </Animated.View>
+    <View style={styles.background}>
+      <View style={styles.controls}>{controls}</View>
+    </View>
   );
-}
-
-function SheetBackground() {
-  return <View style={useStyles().background} />;
 }
 
 function SheetHandle() {
@@ -111,10 +100,9 @@ function SheetHandle() {
 const useStyles = createStylesHook(({ colors, floatingShadow }) => ({
   controls: {
     position: 'absolute',
-    top: 0,
+    bottom: '100%',
     left: spacing.m,
     right: spacing.l,
-    height: CONTROLS_HEIGHT,
     flexDirection: 'row',
     alignItems: 'flex-end',
     justifyContent: 'space-between',

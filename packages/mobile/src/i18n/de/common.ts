@@ -22,7 +22,7 @@ export const common: typeof english.common = {
   tabs: { home: 'Start', trips: 'Fahrten', profile: 'Profil' },
   offline: {
     title: 'Offline',
-    message: 'Sie sehen gespeicherte Daten.',
+    message: 'Bitte Verbindung prüfen.',
     rideMessage: 'Ihre Fahrt bleibt gebucht.',
   },
   map: {

@@ -20,7 +20,7 @@ export const common = {
   tabs: { home: 'Home', trips: 'Trips', profile: 'Profile' },
   offline: {
     title: 'Offline',
-    message: 'Showing saved information.',
+    message: 'Check your connection.',
     rideMessage: 'Your ride is still booked.',
   },
   map: {
