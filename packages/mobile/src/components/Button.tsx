@@ -8,6 +8,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 
+import { useIsLargeText } from '../hooks/useIsLargeText';
 import { radius, sizes, spacing, useTheme, type ThemeColors } from '../theme';
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
@@ -40,6 +41,7 @@ export function Button({
   style,
 }: ButtonProps) {
   const { colors } = useTheme();
+  const isLargeText = useIsLargeText();
   const { foreground, background } = VARIANTS[variant];
 
   return (
@@ -58,7 +60,9 @@ export function Button({
       {isLoading && (
         <ActivityIndicator aria-hidden color={colors[foreground]} />
       )}
-      {Icon && !isLoading && <Icon size={18} color={colors[foreground]} />}
+      {Icon && !isLoading && !isLargeText && (
+        <Icon size={18} color={colors[foreground]} />
+      )}
       <AppText
         variant="label"
         color={foreground}

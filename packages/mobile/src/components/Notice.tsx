@@ -47,7 +47,7 @@ export function Notice({
       style={[
         styles.notice,
         isLargeText && styles.stacked,
-        action && styles.withAction,
+        action && !isLargeText && styles.withAction,
         { backgroundColor: colors[background] },
       ]}
     >

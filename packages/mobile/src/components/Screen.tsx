@@ -52,6 +52,7 @@ export function Screen({
       <View style={[styles.body, { paddingBottom: bottomInset }]}>
         {isScrollable ? (
           <FormScrollView
+            isAboveFooter={Boolean(footer) && !isFooterInline}
             refreshControl={refreshControl}
             contentContainerStyle={styles.content}
           >

@@ -15,6 +15,7 @@ import {
 } from '../../hooks/useFollowingCamera';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { createStylesHook, spacing } from '../../theme';
+import { Divider } from '../Divider';
 import { IconButton } from '../IconButton';
 import { OfflineBanner } from '../OfflineBanner';
 import { AreaMap } from './AreaMap';
@@ -25,6 +26,7 @@ import { MapSheet, SHEET_HANDLE_HEIGHT } from './MapSheet';
 const FOCUS_MARGIN = { top: 44, side: 48, bottom: 36 };
 /** On small screens the focus keeps this height by reaching under the header. */
 const MIN_FOCUS_HEIGHT = 90;
+const LOCATE_BUTTON_CLEARANCE = 56;
 /** Stays visible below the header, however long the sheet's content. */
 const MIN_OPEN_MAP_HEIGHT = 180;
 /** Limits that height on small screens. */
@@ -74,7 +76,7 @@ export function MapScreenLayout({
 
   const headerBottom = insets.top + spacing.s + headerHeight;
   const minMapHeight = Math.max(
-    headerBottom + spacing.xxxl,
+    headerBottom + (locateButton ? LOCATE_BUTTON_CLEARANCE : spacing.xxxl),
     isLargeText
       ? 0
       : Math.min(
@@ -82,17 +84,16 @@ export function MapScreenLayout({
           windowSize.height * MAX_RESERVED_MAP_SHARE
         )
   );
-  const sheetHeight = Math.min(
-    Math.ceil(contentHeight ?? size.height / 2) + SHEET_HANDLE_HEIGHT,
-    size.height - minMapHeight
-  );
+  const fullSheetHeight =
+    Math.ceil(contentHeight ?? size.height / 2) + SHEET_HANDLE_HEIGHT;
+  const sheetHeight = Math.min(fullSheetHeight, size.height - minMapHeight);
 
   const bottomPadding = sheetHeight + FOCUS_MARGIN.bottom;
   const { camera, isFollowing, stopFollowing, resumeFollowing } =
     useFollowingCamera(focus, size, {
       top: Math.min(
         headerBottom + FOCUS_MARGIN.top,
-        size.height - bottomPadding - MIN_FOCUS_HEIGHT
+        Math.max(size.height - bottomPadding - MIN_FOCUS_HEIGHT, insets.top)
       ),
       right: FOCUS_MARGIN.side,
       bottom: bottomPadding,
@@ -146,6 +147,7 @@ export function MapScreenLayout({
           {!isFooterPinned && footer}
         </MapSheet>
       </View>
+      {isFooterPinned && sheetHeight < fullSheetHeight && <Divider />}
       {isFooterPinned && (
         <View
           style={[styles.footer, { paddingBottom: bottomInset + spacing.s }]}

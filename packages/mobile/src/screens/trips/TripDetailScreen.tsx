@@ -46,7 +46,6 @@ function TripDetail({ ride }: TripDetailProps) {
         />
       }
       header={<BackButton isFloating />}
-      footer={<TripActions ride={ride} />}
     >
       <SplitRow value={<RideStatusBadge ride={ride} />}>
         <AppText role="heading" variant="title">
@@ -59,6 +58,7 @@ function TripDetail({ ride }: TripDetailProps) {
       <TripTimeline ride={ride} />
       <TripPayment ride={ride} />
       <TripRating ride={ride} />
+      <TripActions ride={ride} />
     </MapScreenLayout>
   );
 }
