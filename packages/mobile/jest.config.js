@@ -47,4 +47,6 @@ module.exports = {
   ],
   // Includes transforming the app's modules when Jest's cache is empty.
   testTimeout: 60_000,
+  // The default leaves one core unused, which is half of a small machine.
+  maxWorkers: '100%',
 };
