@@ -21,6 +21,9 @@ import {
   type TrackedRide,
 } from './rules/ride-tracking.js';
 
+/** The largest batch then takes four of the pool's connections. */
+const POSITION_CHUNK_SIZE = 250;
+
 function indexLatestPositions(
   positions: RidePosition[]
 ): Map<string, RidePosition> {
@@ -74,12 +77,23 @@ export class DispatchUpdatesService {
     }
   }
 
+  /** The chunks of a large batch run concurrently, so that PostgreSQL and this process overlap. */
+  async receivePositions(positions: RidePosition[]): Promise<void> {
+    const entries = [...indexLatestPositions(positions)];
+    const chunks: Map<string, RidePosition>[] = [];
+    while (entries.length > 0) {
+      chunks.push(new Map(entries.splice(0, POSITION_CHUNK_SIZE)));
+    }
+    await Promise.all(chunks.map(chunk => this.applyPositions(chunk)));
+  }
+
   /**
-   * Takes one transaction of four statements, whatever the batch size.
+   * Takes one transaction of four statements, whatever the number of rides.
    * It can bypass RideWriterService because a position never ends a ride.
    */
-  receivePositions(positions: RidePosition[]): Promise<void> {
-    const positionsByRideId = indexLatestPositions(positions);
+  private applyPositions(
+    positionsByRideId: Map<string, RidePosition>
+  ): Promise<void> {
     return this.database.transaction(async transaction => {
       const rides = await this.repository.lockTrackedRides(transaction, [
         ...positionsByRideId.keys(),

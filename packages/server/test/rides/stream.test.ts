@@ -1,5 +1,7 @@
 // The WebSocket /rides/:id/stream.
+import { randomUUID } from 'node:crypto';
 import { describe, expect, test } from 'vitest';
+import { MAX_POSITION_BATCH_SIZE } from '../../src/dispatch-client/dispatch-contract.js';
 import { rideStreamMessageSchema } from '../../src/ride-stream/ride-stream.dto.js';
 import { TestStream } from '../support/test-stream.js';
 import { useTestSystem } from '../support/test-system.js';
@@ -98,6 +100,17 @@ describe('a position', () => {
     ]);
     expect((await waitForPosition(first.stream)).remainingPolyline).toBe('AA');
     expect((await waitForPosition(second.stream)).remainingPolyline).toBe('BB');
+  });
+
+  test('at the end of the largest batch arrives', async () => {
+    const { ride, stream } = await openRideStream('assign_vehicle');
+    const position = { ...getPosition(ride.id), remainingPolyline: 'AA' };
+    const otherPositions = Array.from(
+      { length: MAX_POSITION_BATCH_SIZE - 1 },
+      () => ({ ...position, rideId: randomUUID() })
+    );
+    await system.dispatch.webhooks.sendPositions([...otherPositions, position]);
+    expect((await waitForPosition(stream)).remainingPolyline).toBe('AA');
   });
 
   test('that is older than another one in its batch is dropped', async () => {
