@@ -124,3 +124,10 @@ div:has(> input[role='switch']) > :nth-child(2) {
   display: flex !important;
   visibility: hidden;
 }
+
+/* At a fractional zoom, Leaflet's blending draws a light line between tiles. */
+.leaflet-container img.leaflet-tile {
+  width: 257px !important;
+  height: 257px !important;
+  mix-blend-mode: normal !important;
+}
