@@ -17,8 +17,6 @@ export class FakeNotifications implements LocalNotifications {
   /** The notification centre's content, oldest first. */
   displayed: LocalNotification[] = [];
   scheduled: ScheduledNotification[] = [];
-  /** The rider's answer when an `undetermined` permission is requested. */
-  promptAnswer: 'granted' | 'denied' = 'granted';
   private readonly pressListeners = new ListenerSet<string>();
 
   constructor(public permission: PermissionStatus = 'undetermined') {}
@@ -27,7 +25,7 @@ export class FakeNotifications implements LocalNotifications {
 
   requestPermission = async () => {
     if (this.permission === 'undetermined') {
-      this.setPermission(this.promptAnswer);
+      this.setPermission('granted');
     }
     return this.permission;
   };

@@ -1,4 +1,4 @@
-// The rider's location when the app returns from the background.
+// The rider's location across screens and pauses.
 
 import { screen } from '@testing-library/react-native';
 
@@ -8,6 +8,7 @@ import {
   renderApp,
   setAppState,
 } from '../../test/support';
+import { pressControl } from '../../test/support/controls';
 import { MAX_WATCH_PAUSE_MS } from '../stores/locationStore';
 
 /** Leaves the app for `durationMs`, after which the phone reports no fix. */
@@ -44,4 +45,14 @@ test('the last position is discarded after a long absence', async () => {
   await returnWithoutFix(platform, MAX_WATCH_PAUSE_MS + 1000);
 
   expect(queryMapElement('rider-marker')).toBeNull();
+});
+
+test('a screen that takes over the watch keeps the position', async () => {
+  const { platform, context } = await renderApp();
+  await advanceTime(MAX_WATCH_PAUSE_MS + 1000);
+  platform.geolocation.watchPosition = () => () => undefined;
+
+  await pressControl(/^To,/);
+
+  expect(context.stores.location.getState().coordinate).not.toBeNull();
 });

@@ -32,6 +32,9 @@ import type { RootStackParamList } from './types';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
 
+/** From iOS 26 on, a swipe anywhere goes back, which competes with panning. */
+const MAP_SCREEN_OPTIONS = { fullScreenGestureEnabled: false };
+
 /**
  * A screen that stops existing leaves the stack, and an empty stack shows the
  * first screen listed. A guest who signs in thus returns to where they were.
@@ -56,8 +59,16 @@ export function RootNavigator() {
         <Stack.Group>
           <Stack.Screen name="Tabs" component={TabNavigator} />
           <Stack.Screen name="AddressSearch" component={AddressSearchScreen} />
-          <Stack.Screen name="PinDrop" component={PinDropScreen} />
-          <Stack.Screen name="Offers" component={OffersScreen} />
+          <Stack.Screen
+            name="PinDrop"
+            component={PinDropScreen}
+            options={MAP_SCREEN_OPTIONS}
+          />
+          <Stack.Screen
+            name="Offers"
+            component={OffersScreen}
+            options={MAP_SCREEN_OPTIONS}
+          />
           <Stack.Screen name="Language" component={LanguageScreen} />
           <Stack.Screen name="Appearance" component={AppearanceScreen} />
           <Stack.Screen name="Help" component={HelpScreen} />
@@ -70,9 +81,17 @@ export function RootNavigator() {
             component={PaymentConfirmScreen}
           />
           <Stack.Screen name="AddCard" component={AddCardScreen} />
-          <Stack.Screen name="ActiveRide" component={ActiveRideScreen} />
+          <Stack.Screen
+            name="ActiveRide"
+            component={ActiveRideScreen}
+            options={MAP_SCREEN_OPTIONS}
+          />
           <Stack.Screen name="Rating" component={RatingScreen} />
-          <Stack.Screen name="TripDetail" component={TripDetailScreen} />
+          <Stack.Screen
+            name="TripDetail"
+            component={TripDetailScreen}
+            options={MAP_SCREEN_OPTIONS}
+          />
           <Stack.Screen name="EditProfile" component={EditProfileScreen} />
           <Stack.Screen name="SavedPlaces" component={SavedPlacesScreen} />
           <Stack.Screen name="AddSavedPlace" component={AddSavedPlaceScreen} />

@@ -24,7 +24,6 @@ export interface MapViewProps {
   tileSource: TileSource;
   /** Shown where no tile is drawn. */
   backgroundColor: string;
-  isInteractive: boolean;
   /** Called when a gesture moves the map, but not when `camera` does. */
   onPan: () => void;
   /** Called when the map comes to rest, whatever moved it. */

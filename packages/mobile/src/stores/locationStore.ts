@@ -26,6 +26,8 @@ export function createLocationStore(
   storage: KeyValueStorage,
   geolocation: Geolocation
 ) {
+  // During navigation, the watches of two screens overlap.
+  let watcherCount = 0;
   let lastStopTime = Date.now();
 
   return createPersistedStore<LocationState>(
@@ -44,9 +46,11 @@ export function createLocationStore(
         return permission;
       },
       watchPosition() {
-        if (Date.now() - lastStopTime > MAX_WATCH_PAUSE_MS) {
+        const pauseMs = watcherCount === 0 ? Date.now() - lastStopTime : 0;
+        if (pauseMs > MAX_WATCH_PAUSE_MS) {
           set({ coordinate: null, isUnavailable: false });
         }
+        watcherCount += 1;
         const stopWatch = geolocation.watchPosition(
           coordinate =>
             set({ coordinate, permission: 'granted', isUnavailable: false }),
@@ -58,6 +62,7 @@ export function createLocationStore(
             )
         );
         return () => {
+          watcherCount -= 1;
           lastStopTime = Date.now();
           stopWatch();
         };

@@ -17,7 +17,6 @@ export function LeafletView({
   isCameraAnimated,
   colorScheme,
   backgroundColor,
-  isInteractive,
   onPan,
   onCameraIdle,
   style,
@@ -98,7 +97,6 @@ export function LeafletView({
     <View testID="map" style={[style, styles.stackingContext]}>
       <div
         ref={attachMap}
-        inert={!isInteractive}
         onWheelCapture={onPan}
         style={{ position: 'absolute', inset: 0, backgroundColor }}
       />

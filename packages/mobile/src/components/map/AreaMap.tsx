@@ -46,7 +46,6 @@ export function AreaMap({
         colorScheme={colorScheme}
         tileSource={tileSource}
         backgroundColor={colors.mapLand}
-        isInteractive
         onPan={onPan}
         onCameraIdle={handleCameraIdle}
         style={StyleSheet.absoluteFill}

@@ -1,4 +1,4 @@
-// The notifications of a ride: their texts, and whether they are still news.
+// The notifications of a ride: their texts, and whether they are still current.
 
 import type { TFunction } from 'i18next';
 
@@ -13,7 +13,7 @@ import { formatMinutesChange } from './rideStatus';
 
 export const REMINDER_ID = 'leave-reminder';
 
-/** Time to put on shoes, on top of the walk. */
+/** Added to the walk's duration, so that the rider can get ready. */
 const REMINDER_LEAD_MINUTES = 1;
 const MAX_EVENT_AGE_MINUTES = 30;
 

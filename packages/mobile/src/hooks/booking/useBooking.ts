@@ -56,6 +56,8 @@ export function useBooking(
         queryKey: queryKeys.paymentMethods,
       });
     } else if (code === 'profile_incomplete') {
+      // New terms are not asked for while there is a current ride, even an ended one.
+      stores.currentRide.getState().setRideId(null);
       void queryClient.invalidateQueries({ queryKey: queryKeys.user });
       void queryClient.invalidateQueries({ queryKey: queryKeys.area });
     }

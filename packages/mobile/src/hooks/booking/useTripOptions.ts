@@ -1,4 +1,4 @@
-// Passengers and mobility needs of the trip; child seats are the fewer of them.
+// Passengers and mobility needs of the trip; passengers outnumber child seats.
 
 import { NO_MOBILITY_NEEDS } from '../../helpers/mobilityNeeds';
 import type { MobilityNeeds } from '../../services/types';

@@ -1,4 +1,4 @@
-// Notifications, the reminder and device registration, with the real gateway.
+// Notifications, the reminder and device registration.
 
 import { screen } from '@testing-library/react-native';
 
@@ -40,6 +40,27 @@ describe('device registration', () => {
       platform: 'ios',
     });
     expect(second.body).toEqual(first.body);
+  });
+});
+
+describe('any gateway', () => {
+  test('receives the installation token', async () => {
+    const { platform } = await renderApp();
+
+    expect(platform.pushGateway.registeredTokens).toHaveLength(1);
+  });
+
+  test('has its messages shown as notifications', async () => {
+    const { platform } = await renderApp();
+    const ride = createArrivedRide();
+
+    await applyChange(() =>
+      platform.pushGateway.sendMessage({ ride, event: ride.events.at(-1) })
+    );
+
+    expect(platform.notifications.displayed).toMatchObject([
+      { title: 'Your shuttle is here' },
+    ]);
   });
 });
 

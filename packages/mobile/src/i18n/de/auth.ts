@@ -23,7 +23,7 @@ export const auth: typeof english = {
       'An diese Adresse haben wir heute zu viele Codes gesendet. Bitte versuchen Sie es morgen erneut.',
   },
   code: {
-    title: 'Sie haben Post',
+    title: 'Code eingeben',
     message: 'Wir haben einen Code gesendet an',
     label: 'Sechsstelliger Code',
     hint: 'Der Code gilt 10 Minuten. Nichts erhalten? Sehen Sie im Spam-Ordner nach.',

@@ -49,11 +49,11 @@ export const errors: typeof english.errors = {
   offline: 'Ortolo ist nicht erreichbar. Bitte prüfen Sie Ihre Verbindung.',
   unexpected:
     'Bei uns ist ein Fehler aufgetreten. Bitte versuchen Sie es erneut.',
-  rate_limited: 'Das waren zu viele Versuche. Bitte warten Sie einen Moment.',
+  rate_limited: 'Zu viele Versuche. Bitte warten Sie einen Moment.',
   not_found: 'Dieser Eintrag ist nicht mehr verfügbar.',
   validation_failed: 'Bitte prüfen Sie Ihre Eingaben.',
   dispatch_unavailable:
-    'Unsere Shuttles sind gerade nicht erreichbar. Bitte versuchen Sie es gleich noch einmal.',
+    'Unsere Leitstelle ist gerade nicht erreichbar. Bitte versuchen Sie es gleich noch einmal.',
   processor_unavailable:
     'Kartenzahlungen sind gerade nicht möglich. Bitte versuchen Sie es gleich noch einmal.',
   mail_unavailable:

@@ -45,8 +45,8 @@ export const payment: typeof english = {
   showNewOffers: 'Neue Angebote anzeigen',
   rideActive: {
     title: 'Sie haben schon eine Fahrt',
-    message: 'Die nächste können Sie buchen, sobald sie beendet ist.',
-    show: 'Zu meiner Fahrt',
+    message: 'Sobald diese Fahrt beendet ist, können Sie die nächste buchen.',
+    show: 'Fahrt anzeigen',
   },
   card: {
     number: 'Kartennummer',

@@ -12,7 +12,7 @@ export const profile: typeof english = {
     message: 'Melden Sie sich an, um Fahrten zu buchen und Orte zu speichern.',
   },
   contact: {
-    title: 'Profil ändern',
+    title: 'Profil bearbeiten',
     name: 'Name',
     nameRequired: 'Bitte geben Sie Ihren Namen ein.',
     phone: 'Telefonnummer',
@@ -137,7 +137,7 @@ export const profile: typeof english = {
     action: 'Abmelden',
     title: 'Abmelden?',
     activeRide:
-      'Ihre Fahrt bleibt gebucht. Ihr Shuttle und Neuigkeiten sehen Sie aber erst nach der nächsten Anmeldung.',
+      'Ihre Fahrt bleibt gebucht. Shuttle und Fahrtstatus sehen Sie aber erst wieder, wenn Sie angemeldet sind.',
     queuedRating:
       'Ihre Bewertung wurde noch nicht gesendet. Sie geht verloren, wenn Sie sich jetzt abmelden.',
     confirm: 'Trotzdem abmelden',

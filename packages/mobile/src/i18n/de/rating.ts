@@ -30,7 +30,7 @@ export const rating: typeof english = {
   },
   queued: {
     title: 'Bewertung gespeichert',
-    message: 'Wird gesendet, sobald Sie online sind',
+    message: 'Wird gesendet, sobald Sie wieder online sind',
   },
   closed: {
     title: 'Keine Bewertung möglich',

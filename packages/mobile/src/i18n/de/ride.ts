@@ -67,7 +67,7 @@ export const ride: typeof english = {
     showDirections: 'Wegbeschreibung anzeigen',
     distanceToStop: '{{distance}} zum Haltepunkt · {{minutes}}',
     inDistance: 'in {{distance}}',
-    forDistance: 'für {{distance}}',
+    forDistance: '{{distance}} weit',
     then: 'dann {{distance}}',
     returnToRoute: 'Zurück zur Route gehen',
     distanceToRoute: '{{distance}} entfernt',
@@ -90,7 +90,7 @@ export const ride: typeof english = {
     },
   },
   location: {
-    title: 'Meinen Standort zeigen',
+    title: 'Meinen Standort anzeigen',
     undetermined: 'Die Wegführung folgt Ihnen beim Gehen',
     denied: 'Zugriff in den Einstellungen erlauben',
   },
@@ -112,7 +112,7 @@ export const ride: typeof english = {
     freeMessage:
       'Die Stornierung ist kostenlos. Wir geben die reservierten {{amount}} wieder frei.',
     feeMessage:
-      'Ihr Shuttle ist schon unterwegs. Deshalb berechnen wir den vollen Fahrpreis.',
+      'Ihr Shuttle ist bereits unterwegs. Deshalb berechnen wir den vollen Fahrpreis.',
     fee: 'Stornogebühr',
     feeChangedTitle: 'Die Gebühr hat sich geändert',
     feeChangedMessage: 'Ihre Fahrt ist noch nicht storniert.',
@@ -182,7 +182,7 @@ export const ride: typeof english = {
     },
     refunded: {
       title: '{{fare}} erstattet',
-      body: 'Wir haben Ihre Fahrt mit dem Ziel {{destination}} erstattet.',
+      body: 'Wir haben den Betrag für Ihre Fahrt mit dem Ziel {{destination}} erstattet.',
     },
   },
 };

@@ -26,7 +26,6 @@ const defaultProps = {
   colorScheme: 'light',
   tileSource: 'bundled',
   backgroundColor: 'white',
-  isInteractive: true,
   onPan: jest.fn(),
   onCameraIdle: jest.fn(),
   children: <View testID="route" />,

@@ -5,6 +5,7 @@ import { Platform, StyleSheet, View } from 'react-native';
 import MapView, { type MapViewProps as LibraryProps } from 'react-native-maps';
 
 import type { Size } from '../../helpers/camera';
+import { createLayoutHandler } from '../../helpers/layout';
 import type { MapCamera, MapViewProps } from '../../platform/map';
 import { toCamera, toGoogleCamera, toRegion } from './mapGeometry';
 import { TileLayer, type TileConfig } from './TileLayer';
@@ -19,12 +20,7 @@ export function NativeMapView({ style, ...props }: NativeMapViewProps) {
   return (
     <View
       testID="map"
-      pointerEvents={props.isInteractive ? 'auto' : 'none'}
-      onLayout={({ nativeEvent: { layout } }) => {
-        if (layout.width > 0) {
-          setSize({ width: layout.width, height: layout.height });
-        }
-      }}
+      onLayout={createLayoutHandler(setSize)}
       style={[style, { backgroundColor: props.backgroundColor }]}
     >
       {size && <SizedMap {...props} {...size} />}

@@ -10,7 +10,9 @@ import {
 import {
   advanceTime,
   applyChange,
+  createArea,
   createBookedRide,
+  createCompletedRide,
   createOffers,
   createSecondCard,
   DESTINATION,
@@ -154,6 +156,16 @@ describe('refusals', () => {
     await pressControl('Show my ride');
 
     expect(queryHeading(RIDE_HEADING)).toBeOnTheScreen();
+  });
+
+  test('new terms can be accepted while the last ride is still on Home', async () => {
+    const { backend } = await renderPayment({ ride: createCompletedRide() });
+    backend.data.area = createArea({ termsVersion: 'newer' });
+    backend.failRoute('POST /rides', 422, { code: 'profile_incomplete' });
+
+    await pressControl('Pay & book');
+
+    expect(queryHeading('Our terms have changed')).toBeOnTheScreen();
   });
 
   test('an offer that the server finds expired is replaced, not rebooked', async () => {

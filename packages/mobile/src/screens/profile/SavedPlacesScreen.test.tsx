@@ -96,7 +96,7 @@ test('closing the rename sheet with changes asks first', async () => {
 test('the typed name is still there after "Keep editing"', async () => {
   await renderApp({ routes });
   await pressControl(/^Rename Home/);
-  await fillField('Name of the place', 'Flat');
+  await enterLabel('Flat');
   await pressControl('Close');
 
   await pressControl('Keep editing');

@@ -7,16 +7,11 @@ import {
   createBookedRide,
   createOnBoardRide,
   FARE_CENTS,
-  waitUntilSettled,
 } from '../../../test/support';
+import { pressControl } from '../../../test/support/controls';
 import { renderRideScreen } from '../../../test/support/rideScreen';
 
 const CANCEL_ROUTE = 'POST /rides/{id}/cancel';
-
-async function pressButton(user, name) {
-  await user.press(screen.getByRole('button', { name }));
-  await waitUntilSettled();
-}
 
 function listAcceptedFees(backend) {
   return backend
@@ -25,9 +20,9 @@ function listAcceptedFees(backend) {
 }
 
 test('a free cancellation accepts no fee', async () => {
-  const { user, backend } = await renderRideScreen(createBookedRide());
-  await pressButton(user, 'Cancel ride');
-  await pressButton(user, 'Cancel for free');
+  const { backend } = await renderRideScreen(createBookedRide());
+  await pressControl('Cancel ride');
+  await pressControl('Cancel for free');
   expect(listAcceptedFees(backend)).toEqual([0]);
   expect(
     screen.getByRole('heading', { name: 'Ride cancelled' })
@@ -35,40 +30,40 @@ test('a free cancellation accepts no fee', async () => {
 });
 
 test('a late cancellation accepts the fee that it shows', async () => {
-  const { user, backend } = await renderRideScreen(createApproachingRide());
-  await pressButton(user, 'Cancel ride');
-  await pressButton(user, 'Cancel and pay €3.50');
+  const { backend } = await renderRideScreen(createApproachingRide());
+  await pressControl('Cancel ride');
+  await pressControl('Cancel and pay €3.50');
   expect(listAcceptedFees(backend)).toEqual([FARE_CENTS]);
   expect(screen.getByText('€3.50 cancellation fee paid')).toBeOnTheScreen();
 });
 
 test('"Keep my ride" cancels nothing', async () => {
-  const { user, backend } = await renderRideScreen(createBookedRide());
-  await pressButton(user, 'Cancel ride');
-  await pressButton(user, 'Keep my ride');
+  const { backend } = await renderRideScreen(createBookedRide());
+  await pressControl('Cancel ride');
+  await pressControl('Keep my ride');
   expect(screen.queryByText('Cancel this ride?')).toBeNull();
   expect(listAcceptedFees(backend)).toEqual([]);
 });
 
 test('the question shows the current fee, not the cached one', async () => {
-  const { user, backend } = await renderRideScreen(
+  const { backend } = await renderRideScreen(
     createApproachingRide({ cancellationFeeCents: 0 })
   );
   backend.data.rides = [createApproachingRide()];
-  await pressButton(user, 'Cancel ride');
+  await pressControl('Cancel ride');
   expect(
     screen.getByRole('button', { name: 'Cancel and pay €3.50' })
   ).toBeOnTheScreen();
 });
 
 test('a fee that rose meanwhile is asked for again, never accepted unseen', async () => {
-  const { user, backend } = await renderRideScreen(createBookedRide());
+  const { backend } = await renderRideScreen(createBookedRide());
   backend.failRoute(CANCEL_ROUTE, 409, {
     code: 'cancellation_fee_changed',
     feeCents: FARE_CENTS,
   });
-  await pressButton(user, 'Cancel ride');
-  await pressButton(user, 'Cancel for free');
+  await pressControl('Cancel ride');
+  await pressControl('Cancel for free');
   expect(screen.getByText('The fee has changed')).toBeOnTheScreen();
   expect(
     screen.getByRole('button', { name: 'Cancel and pay €3.50' })
@@ -77,11 +72,11 @@ test('a fee that rose meanwhile is asked for again, never accepted unseen', asyn
 });
 
 test('a cancellation that loses against boarding says so', async () => {
-  const { user, backend } = await renderRideScreen(createApproachingRide());
-  await pressButton(user, 'Cancel ride');
+  const { backend } = await renderRideScreen(createApproachingRide());
+  await pressControl('Cancel ride');
   backend.data.rides = [createOnBoardRide()];
   backend.failRoute(CANCEL_ROUTE, 409, { code: 'ride_not_cancellable' });
-  await pressButton(user, 'Cancel and pay €3.50');
+  await pressControl('Cancel and pay €3.50');
   expect(
     screen.getByText('This ride can no longer be cancelled')
   ).toBeOnTheScreen();
@@ -91,10 +86,10 @@ test('a cancellation that loses against boarding says so', async () => {
 });
 
 test('a failed request keeps the question open with the reason', async () => {
-  const { user, backend } = await renderRideScreen(createBookedRide());
+  const { backend } = await renderRideScreen(createBookedRide());
   backend.failRoute(CANCEL_ROUTE, 429, { code: 'rate_limited' });
-  await pressButton(user, 'Cancel ride');
-  await pressButton(user, 'Cancel for free');
+  await pressControl('Cancel ride');
+  await pressControl('Cancel for free');
   expect(screen.getByText(/too many attempts/)).toBeOnTheScreen();
 });
 
@@ -107,8 +102,8 @@ test('offline, cancelling is disabled, with the reason and the support number', 
 });
 
 test('going offline disables an open question', async () => {
-  const { user, setOffline } = await renderRideScreen(createBookedRide());
-  await pressButton(user, 'Cancel ride');
+  const { setOffline } = await renderRideScreen(createBookedRide());
+  await pressControl('Cancel ride');
   await setOffline(true);
   expect(
     screen.getByRole('button', { name: 'Cancel for free' })

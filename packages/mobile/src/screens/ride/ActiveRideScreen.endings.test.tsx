@@ -13,11 +13,8 @@ import {
   DESTINATION,
   shiftRide,
 } from '../../../test/support';
+import { queryHeading } from '../../../test/support/controls';
 import { renderRideScreen } from '../../../test/support/rideScreen';
-
-function queryHeading(name) {
-  return screen.queryByRole('heading', { name });
-}
 
 describe('dropped off', () => {
   test('"Done" ends the final walk', async () => {

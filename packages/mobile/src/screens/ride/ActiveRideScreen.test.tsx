@@ -14,16 +14,13 @@ import {
   queryMapElement,
   shiftRide,
 } from '../../../test/support';
+import { queryHeading } from '../../../test/support/controls';
 import {
   renderRideScreen,
   sendPosition,
 } from '../../../test/support/rideScreen';
 
 const STOP_NAME = DEMO_TRIP.pickupStop.name;
-
-function queryHeading(name) {
-  return screen.queryByRole('heading', { name });
-}
 
 function queryDelayLabel() {
   return screen.queryByText('Position delayed', {

@@ -1,17 +1,20 @@
 // The rating form, and the queue that delivers its rating.
 
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import {
   advanceTime,
-  applyChange,
   createCompletedRide,
   createRating,
   getTimeIn,
   renderApp,
   RIDE_ID,
-  waitUntilSettled,
 } from '../../../test/support';
+import {
+  adjustControl,
+  fillField,
+  pressControl,
+} from '../../../test/support/controls';
 
 const RATING_ROUTE = 'POST /rides/{id}/rating';
 const QUEUED_MESSAGE = 'Will be sent when you’re back online';
@@ -29,17 +32,12 @@ function getCommentField() {
 }
 
 function enterComment(comment) {
-  return applyChange(() => fireEvent.changeText(getCommentField(), comment));
+  return fillField('Comment (optional)', comment);
 }
 
-async function pressButton(user, name) {
-  await user.press(screen.getByRole('button', { name }));
-  await waitUntilSettled();
-}
-
-async function submitFourStars(user) {
-  await pressButton(user, '4 stars');
-  await pressButton(user, 'Send rating');
+async function submitFourStars() {
+  await pressControl('4 stars');
+  await pressControl('Send rating');
 }
 
 function listSentRatings(backend) {
@@ -48,26 +46,26 @@ function listSentRatings(backend) {
 
 describe('form', () => {
   test('sends stars, tags and the trimmed comment', async () => {
-    const { user, backend } = await renderRating();
-    await user.press(screen.getByRole('checkbox', { name: 'Clean' }));
+    const { backend } = await renderRating();
+    await pressControl('Clean', 'checkbox');
     await enterComment('  Smooth ride.\0\n');
-    await submitFourStars(user);
+    await submitFourStars();
     expect(listSentRatings(backend)).toEqual([
       { stars: 4, tags: ['clean'], comment: 'Smooth ride.' },
     ]);
   });
 
   test('submitting leaves the form and thanks the rider', async () => {
-    const { user } = await renderRating();
+    await renderRating();
     await enterComment('Smooth ride.');
-    await submitFourStars(user);
+    await submitFourStars();
     expect(screen.queryByText('How was your ride?')).toBeNull();
     expect(screen.getByText('Thank you for your rating')).toBeOnTheScreen();
   });
 
   test('needs stars', async () => {
-    const { user, backend } = await renderRating();
-    await pressButton(user, 'Send rating');
+    const { backend } = await renderRating();
+    await pressControl('Send rating');
     expect(screen.getByText('Choose 1 to 5 stars.')).toBeOnTheScreen();
     expect(listSentRatings(backend)).toEqual([]);
   });
@@ -77,11 +75,7 @@ describe('form', () => {
     const stars = screen.getByRole('adjustable', { name: 'Rating' });
     async function adjustStars(actionName, count) {
       for (let index = 0; index < count; index++) {
-        await applyChange(() =>
-          fireEvent(stars, 'accessibilityAction', {
-            nativeEvent: { actionName },
-          })
-        );
+        await adjustControl('Rating', actionName);
       }
     }
     await adjustStars('increment', 6);
@@ -91,25 +85,25 @@ describe('form', () => {
   });
 
   test('accepts 500 code points', async () => {
-    const { user, backend } = await renderRating();
+    const { backend } = await renderRating();
     await enterComment('🚐'.repeat(500));
-    await submitFourStars(user);
+    await submitFourStars();
     expect(listSentRatings(backend)[0].comment).toBe('🚐'.repeat(500));
   });
 
   test('refuses 501 code points, and keeps the text', async () => {
-    const { user, backend } = await renderRating();
+    const { backend } = await renderRating();
     await enterComment('a'.repeat(501));
-    await submitFourStars(user);
+    await submitFourStars();
     expect(listSentRatings(backend)).toEqual([]);
     expect(screen.getByText(/shorten your comment/)).toBeOnTheScreen();
     expect(getCommentField()).toHaveDisplayValue('a'.repeat(501));
   });
 
   test('asks before a typed comment is discarded', async () => {
-    const { user } = await renderRating();
+    await renderRating();
     await enterComment('Smooth ride.');
-    await pressButton(user, 'Back');
+    await pressControl('Back');
     expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
   });
 
@@ -125,10 +119,10 @@ describe('form', () => {
 
 describe('queue', () => {
   test('offline, a rating waits and is sent once on return', async () => {
-    const { user, backend, setOffline } = await renderRating({
+    const { backend, setOffline } = await renderRating({
       isOffline: true,
     });
-    await submitFourStars(user);
+    await submitFourStars();
     expect(screen.getByText(QUEUED_MESSAGE)).toBeOnTheScreen();
     await setOffline(false);
     await setOffline(true);
@@ -137,27 +131,27 @@ describe('queue', () => {
   });
 
   test('survives a restart', async () => {
-    const { user, backend, restartApp } = await renderRating({
+    const { backend, restartApp } = await renderRating({
       isOffline: true,
     });
-    await submitFourStars(user);
+    await submitFourStars();
     backend.setOffline(false);
     await restartApp();
     expect(backend.data.rides[0].rating.stars).toBe(4);
   });
 
   test('keeps a rating whose request found no connection', async () => {
-    const { user, backend, context } = await renderRating();
+    const { backend, context } = await renderRating();
     backend.setOffline(true);
-    await submitFourStars(user);
+    await submitFourStars();
     expect(screen.getByText(QUEUED_MESSAGE)).toBeOnTheScreen();
     expect(context.stores.ratingQueue.getState().ratings).toHaveLength(1);
   });
 
   test('retries after a server error', async () => {
-    const { user, backend } = await renderRating();
+    const { backend } = await renderRating();
     backend.failRoute(RATING_ROUTE, 500, { code: 'internal_error' });
-    await submitFourStars(user);
+    await submitFourStars();
     backend.restoreRoute(RATING_ROUTE);
     await advanceTime(2000);
     expect(backend.data.rides[0].rating.stars).toBe(4);
@@ -169,21 +163,21 @@ describe('queue', () => {
   ])(
     '`already_rated` says "%s" if the server has %d stars',
     async (message, stars) => {
-      const { user, backend } = await renderRating();
+      const { backend } = await renderRating();
       backend.failRoute(RATING_ROUTE, 409, { code: 'already_rated' });
       backend.data.rides = [
         createCompletedRide({ rating: createRating({ stars, comment: null }) }),
       ];
-      await submitFourStars(user);
+      await submitFourStars();
       expect(screen.getByText(message)).toBeOnTheScreen();
     }
   );
 
   test('tells the rider of a refusal, and drops the rating', async () => {
-    const { user, backend, context, setOffline } = await renderRating({
+    const { backend, context, setOffline } = await renderRating({
       isOffline: true,
     });
-    await submitFourStars(user);
+    await submitFourStars();
     backend.failRoute(RATING_ROUTE, 409, { code: 'rating_window_closed' });
     await setOffline(false);
     expect(screen.getByText('Your rating couldn’t be saved')).toBeOnTheScreen();
