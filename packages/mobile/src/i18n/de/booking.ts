@@ -103,14 +103,14 @@ export const booking: typeof english = {
   },
   offers: {
     title: 'Angebote',
-    validFor: 'Noch {{countdown}} gültig',
+    validFor: 'Gilt noch {{countdown}}',
     searching: 'Suche läuft …',
     locating: 'Ortung läuft …',
     passengers: 'Personen',
     book: 'Weiter',
     pickupIn: 'Abholung in {{duration}}',
     pickupNow: 'Abholung jetzt',
-    summary: 'An {{time}} · {{duration}} Fußweg',
+    summary: 'An {{time}} · {{duration}} zu Fuß',
     count_one: '{{count}} Angebot gefunden',
     count_other: '{{count}} Angebote gefunden',
     expired: 'Angebot abgelaufen. Bitte neu wählen.',
@@ -124,9 +124,9 @@ export const booking: typeof english = {
     noLocation: 'Geben Sie stattdessen eine Adresse ein.',
   },
   itinerary: {
-    walk: '{{duration}} Fußweg · {{distance}}',
+    walk: '{{duration}} zu Fuß · {{distance}}',
     ride: 'Sammelfahrt · ca. {{duration}}',
-    finalWalk: 'Dann {{duration}} Fußweg · {{distance}}',
+    finalWalk: 'Dann {{duration}} zu Fuß · {{distance}}',
   },
   offline: {
     title: 'Buchung nur online möglich',
