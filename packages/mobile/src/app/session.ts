@@ -79,7 +79,7 @@ function clearServerData({ queryClient, stores }: AppContext) {
   });
 }
 
-function clearLocalData({ stores }: AppContext) {
+export function clearLocalData({ stores }: AppContext) {
   resetStore(stores.pendingBooking);
   resetStore(stores.ratingQueue);
   resetStore(stores.recentPlaces);

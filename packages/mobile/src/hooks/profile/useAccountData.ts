@@ -4,7 +4,8 @@ import { useMutation } from '@tanstack/react-query';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useTranslation } from 'react-i18next';
 
-import { endSession } from '../../app/session';
+import { clearLocalData, endSession } from '../../app/session';
+import { NetworkError } from '../../services/errors';
 import { deleteUser, exportUserData } from '../../services/users';
 import { useAppContext } from '../useAppContext';
 
@@ -25,6 +26,12 @@ export function useDeleteAccount() {
   const context = useAppContext();
   return useMutation({
     mutationFn: () => deleteUser(context.api),
+    // Without an answer the account may be gone, and no later sign-out follows.
+    onError(error) {
+      if (error instanceof NetworkError) {
+        clearLocalData(context);
+      }
+    },
     async onSuccess() {
       await endSession(context);
       context.stores.banner.getState().showBanner({

@@ -5,6 +5,7 @@ import { screen } from '@testing-library/react-native';
 import {
   createBookedRide,
   createProfileRoutes,
+  DESTINATION,
   renderApp,
 } from '../../../test/support';
 import { pressControl } from '../../../test/support/controls';
@@ -87,6 +88,22 @@ describe('deletion', () => {
     expect(JSON.stringify([...platform.storage.items])).not.toMatch(
       /rider@example|Test Rider|4242|saved-place/
     );
+  });
+
+  test('a lost response still clears the recent places', async () => {
+    const { context } = await renderApp({
+      routes,
+      arrange({ backend, context }) {
+        backend.disconnectRoute('DELETE /me');
+        context.stores.recentPlaces
+          .getState()
+          .addPlace({ ...DESTINATION, detail: null });
+      },
+    });
+
+    await confirmDeletion();
+
+    expect(context.stores.recentPlaces.getState().places).toEqual([]);
   });
 
   test('it is not offered during a ride', async () => {
