@@ -78,7 +78,6 @@ export const test = base.extend<TestFixtures, WorkerFixtures>({
       vehiclesAvailable: true,
     });
     await provide(devConsole);
-    await devConsole.clearFaults();
     const serverLog = server.takeOutput();
     if (testInfo.status !== testInfo.expectedStatus) {
       await testInfo.attach('server log', { body: serverLog });
