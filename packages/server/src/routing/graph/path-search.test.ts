@@ -91,3 +91,42 @@ test('a search for one target or for several finds the cheapest path', () => {
     )
   );
 });
+
+test('a target at the end of a one-way street is reached by another street', () => {
+  const network = buildNetwork([
+    {
+      ends: [
+        [0, 200],
+        [300, 100],
+      ],
+      highway: 'primary',
+      oneway: 'no',
+    },
+    {
+      ends: [
+        [0, 200],
+        [300, 100],
+      ],
+      highway: 'service',
+      oneway: 'yes',
+    },
+    {
+      ends: [
+        [0, 200],
+        [0, 0],
+      ],
+      highway: 'primary',
+      oneway: 'no',
+    },
+  ]);
+  const [source, target] = network.snapItems(
+    [
+      [0, 0],
+      [267, 0],
+    ].map(toCoordinate)
+  );
+
+  expect(findPath(source, target).cost).toBeCloseTo(
+    computeExpectedCost(network, source, target)
+  );
+});

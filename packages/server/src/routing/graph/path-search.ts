@@ -29,6 +29,11 @@ export class TargetSet<Target extends Snap> {
   }
 }
 
+/** A point at the very end of a one-way edge is at its vertex, in either direction. */
+function getLegCost(legM: number, costPerMetre: number): number {
+  return legM === 0 ? 0 : legM * costPerMetre;
+}
+
 class PathSearch<Target extends Snap> {
   private readonly network: TravelNetwork;
   private readonly topology: Topology;
@@ -83,13 +88,12 @@ class PathSearch<Target extends Snap> {
     entryLengthM: number
   ): void {
     const costPerMetre = this.network.getCostPerMetre(arc);
-    if (costPerMetre === Infinity) return;
 
     const targets = this.targets.targetsByEdgeId.get(getEdgeId(arc));
     if (targets) {
       for (const target of targets) {
         const legM = this.orientOffset(arc, target.point.offsetM) - entryM;
-        const cost = entryCost + legM * costPerMetre;
+        const cost = entryCost + getLegCost(legM, costPerMetre);
         const lengthM = entryLengthM + legM + target.distanceM;
         if (legM >= 0) this.labelTarget(target, { cost, lengthM, arc, parent });
       }
@@ -97,7 +101,7 @@ class PathSearch<Target extends Snap> {
 
     const head = this.topology.getHead(arc);
     const legM = this.topology.getLengthM(arc) - entryM;
-    const cost = entryCost + legM * costPerMetre;
+    const cost = entryCost + getLegCost(legM, costPerMetre);
     const lengthM = entryLengthM + legM;
     const isImprovement =
       cost < this.labels.getCost(head) && lengthM <= this.maxLengthM;
